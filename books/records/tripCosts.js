@@ -1,0 +1,81 @@
+// The cost lines of a trip.
+import Joi from 'joi';
+import {getRecord} from '../changes/queries.js';
+import {getEarlierDay} from '../days.js';
+import {createFieldError} from '../errors.js';
+import {MAX_COST_LINES} from '../limits.js';
+import {
+  amountField,
+  createChoiceField,
+  dayField,
+  idField,
+  makeOptional,
+  noteField,
+} from '../validation.js';
+
+export const COST_KINDS = ['fuel', 'toll', 'driverPay', 'other'];
+export const COST_PAYERS = ['cash', 'bank', 'driver'];
+
+const costLineSchema = Joi.object({
+  id: makeOptional(idField),
+  kind: createChoiceField(COST_KINDS).required(),
+  amount: amountField.required(),
+  note: noteField,
+  paidBy: makeOptional(createChoiceField(COST_PAYERS)),
+  date: makeOptional(dayField),
+  driverId: makeOptional(idField),
+  fuelEntryId: makeOptional(idField),
+});
+
+export const costLinesField = makeOptional(
+  Joi.array().max(MAX_COST_LINES).items(costLineSchema),
+  [],
+);
+
+function* assertFuelLinkValid(line, path, trip) {
+  if (line.kind !== 'fuel') {
+    throw createFieldError(`${path}.fuelEntryId`, 'notAllowed');
+  }
+  const fuelEntry = yield getRecord('fuel', line.fuelEntryId);
+  if (fuelEntry.vehicleId !== trip.vehicleId) {
+    throw createFieldError(`${path}.fuelEntryId`, 'fuelVehicleMismatch');
+  }
+}
+
+function resolvePayment(line, path, {trip, previousLine, context}) {
+  // A linked line has no payer of its own: the fuel entry posts the payment.
+  if (!line.paidBy || line.fuelEntryId) {
+    return {paidBy: null, date: null, driverId: null};
+  }
+  if (line.kind === 'driverPay') {
+    throw createFieldError(`${path}.paidBy`, 'notAllowed');
+  }
+  const date =
+    line.date ?? previousLine?.date ?? getEarlierDay(trip.date, context.today);
+  if (date > context.latestDay && date !== previousLine?.date) {
+    throw createFieldError(`${path}.date`, 'futureDate');
+  }
+  const driverId = line.driverId ?? previousLine?.driverId ?? trip.driverId;
+  return {date, driverId: line.paidBy === 'driver' ? driverId : null};
+}
+
+/** Checks the trip's cost lines and fills in their ids, payment dates and paying drivers. */
+export function* resolveCostLines(trip, previous, context) {
+  const lines = [];
+  for (const [index, line] of trip.costs.entries()) {
+    const path = `costs.${index}`;
+    if (lines.some(other => other.id === line.id)) {
+      throw createFieldError(`${path}.id`, 'duplicateItem');
+    }
+    if (line.fuelEntryId) {
+      yield* assertFuelLinkValid(line, path, trip);
+    }
+    const previousLine = previous?.costs.find(other => other.id === line.id);
+    lines.push({
+      ...line,
+      id: line.id ?? context.createId(),
+      ...resolvePayment(line, path, {trip, previousLine, context}),
+    });
+  }
+  return lines;
+}

@@ -1,0 +1,54 @@
+// Turkish search and collation by table, because Intl support differs between JavaScript engines.
+const ASCII_EQUIVALENTS = {
+  ç: 'c',
+  ğ: 'g',
+  ı: 'i',
+  ö: 'o',
+  ş: 's',
+  ü: 'u',
+  â: 'a',
+  î: 'i',
+  û: 'u',
+};
+const COLLATION_ORDER = ' 0123456789abcçdefgğhıijklmnoöpqrsştuüvwxyz';
+
+export const toTurkishLowerCase = text =>
+  text.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
+
+/** Lower-cases `text` and removes diacritics: "IŞIK" becomes "isik". */
+export const foldText = text =>
+  toTurkishLowerCase(text)
+    .replace(/[çğıöşüâîû]/g, letter => ASCII_EQUIVALENTS[letter])
+    .replace(/[\u0300-\u036f]/g, '');
+
+/** Returns a predicate that is true when each word of `query` occurs in one of the given texts. */
+export function createSearchMatcher(query) {
+  const terms = foldText(query).split(/\s+/).filter(Boolean);
+  return texts => {
+    // Spaces are removed so that "34abc" finds "34 ABC 123".
+    const content = foldText(texts.join('|')).replace(/\s/g, '');
+    return terms.every(term => content.includes(term));
+  };
+}
+
+function getCollationWeight(character) {
+  const letter = COLLATION_ORDER.includes(character)
+    ? character
+    : ASCII_EQUIVALENTS[character];
+  return letter
+    ? COLLATION_ORDER.indexOf(letter)
+    : COLLATION_ORDER.length + character.charCodeAt(0);
+}
+
+export function compareTurkish(first, second) {
+  const left = toTurkishLowerCase(first);
+  const right = toTurkishLowerCase(second);
+  for (let index = 0; index < Math.min(left.length, right.length); index++) {
+    const difference =
+      getCollationWeight(left[index]) - getCollationWeight(right[index]);
+    if (difference !== 0) {
+      return difference;
+    }
+  }
+  return left.length - right.length;
+}
