@@ -1,0 +1,34 @@
+// Authenticates every request. A route is for members only unless its `config.access` says otherwise.
+import {DomainError} from '@yolkasa/books/errors';
+import {assertPermission} from '@yolkasa/books/roles';
+import {findSession} from '../accounts/sessions.js';
+
+/** Returns the session of the request's bearer token, or throws a 401. */
+export async function authenticateRequest(request) {
+  const token = /^Bearer (\S+)$/i.exec(
+    request.headers.authorization ?? '',
+  )?.[1];
+  const session = token && (await findSession(request.server.services, token));
+  if (!session) {
+    throw new DomainError('unauthorized');
+  }
+  return session;
+}
+
+/** Route config: `access` is "public", "user" or "member"; `permission` is a key of the roles table. */
+export function addAccessControl(server) {
+  server.decorateRequest('session', null);
+  server.addHook('onRequest', async request => {
+    const {access = 'member', permission} = request.routeOptions.config;
+    if (access === 'public' || request.is404) {
+      return;
+    }
+    request.session = await authenticateRequest(request);
+    if (access === 'member' && !request.session.businessId) {
+      throw new DomainError('businessRequired');
+    }
+    if (permission) {
+      assertPermission(request.session.role, permission);
+    }
+  });
+}

@@ -1,0 +1,96 @@
+// The server's write path: one transaction for each change.
+import {randomUUID} from 'node:crypto';
+import {applyChange} from '@yolkasa/books/changes/applyChange';
+import {runRuleAsync} from '@yolkasa/books/changes/queries';
+import {addDays, toDay} from '@yolkasa/books/days';
+import {DomainError} from '@yolkasa/books/errors';
+import {lockBusiness} from '../business/businessRepository.js';
+import {appendToChangeLog} from './changeLog.js';
+import {createSqlReader} from './sqlReader.js';
+import {storeWrite} from './storeWrite.js';
+
+// A phone's clock may be wrong, so the server accepts dates up to tomorrow.
+const CLOCK_TOLERANCE_DAYS = 1;
+
+async function findStoredResult({db, businessId}, {key, requestHash}) {
+  const stored = await db('idempotencyKeys').where({businessId, key}).first();
+  if (stored && stored.requestHash !== requestHash) {
+    throw new DomainError('idempotencyKeyReused');
+  }
+  return stored && {record: stored.record, revision: stored.revision};
+}
+
+async function applyAndStore(
+  scope,
+  {business, revision: currentRevision},
+  change,
+  context,
+) {
+  const reader = createSqlReader(scope, business);
+  const {record, writes} = await runRuleAsync(
+    applyChange(change, context),
+    reader,
+  );
+  if (writes.length === 0) {
+    return {record, revision: currentRevision};
+  }
+  const {action} = change;
+  const before = action === 'create' ? null : await reader.getRecord(change);
+  const revision = currentRevision + 1;
+  const storedWrites = [];
+  for (const write of writes) {
+    storedWrites.push(await storeWrite(scope, write, revision));
+  }
+  await appendToChangeLog(scope, {
+    revision,
+    changedAt: context.now,
+    userId: context.userId,
+    action,
+    before,
+    writes: storedWrites,
+  });
+  return {record: storedWrites[0].record, revision};
+}
+
+/**
+ * Applies `change` for the member {businessId, userId, role} and returns {record, revision}.
+ * With `idempotency` {key, requestHash}, a repeated request returns the first result.
+ */
+export function commitChange(
+  {db, clock},
+  {businessId, userId, role},
+  change,
+  idempotency,
+) {
+  return db.transaction(async transaction => {
+    const scope = {db: transaction, businessId};
+    const today = toDay(clock.now());
+    const locked = await lockBusiness(transaction, businessId, today);
+    const storedResult =
+      idempotency && (await findStoredResult(scope, idempotency));
+    if (storedResult) {
+      return storedResult;
+    }
+    // Strictly increasing, so that rows entered within one millisecond keep their order.
+    const now = new Date(
+      Math.max(clock.now(), Date.parse(locked.changedAt) + 1),
+    ).toISOString();
+    const context = {
+      today,
+      latestDay: addDays(today, CLOCK_TOLERANCE_DAYS),
+      now,
+      userId,
+      role,
+      createId: randomUUID,
+    };
+    const result = await applyAndStore(scope, locked, change, context);
+    if (idempotency) {
+      await transaction('idempotencyKeys').insert({
+        businessId,
+        ...idempotency,
+        ...result,
+      });
+    }
+    return result;
+  });
+}
