@@ -90,6 +90,23 @@ export const ERRORS = {
     message: 'One or more fields are invalid; see `fields`.',
   },
   rateLimited: {status: 429, message: 'Too many requests; see Retry-After.'},
+  invalidAudio: {
+    status: 400,
+    message: '`audio` is not a readable PCM WAV file.',
+  },
+  recordingTooLong: {
+    status: 413,
+    message: '`audio` exceeds the duration or size limit.',
+  },
+  noSpeech: {status: 422, message: '`audio` contains no speech.'},
+  turnClosed: {
+    status: 409,
+    message: 'The assistant turn is already confirmed or discarded.',
+  },
+  speechUnavailable: {
+    status: 503,
+    message: 'The transcription server is not configured or did not answer.',
+  },
   serverError: {
     status: 500,
     message: 'The server failed to process the request.',

@@ -3,6 +3,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import {registerAccountRoutes} from './accounts/routes.js';
+import {registerAssistantRoutes} from './assistant/routes.js';
 import {registerBusinessRoutes} from './business/routes.js';
 import {registerFigureRoutes} from './figures/routes.js';
 import {addAccessControl} from './http/accessControl.js';
@@ -19,6 +20,7 @@ const FEATURE_PLUGINS = [
   registerRecordRoutes,
   registerFigureRoutes,
   registerSyncRoutes,
+  registerAssistantRoutes,
 ];
 
 /** `clock.now()` returns epoch milliseconds. */

@@ -1,5 +1,6 @@
 // The production entry point: applies the migrations and listens.
 import closeWithGrace from 'close-with-grace';
+import {createTranscriber} from './assistant/transcriber.js';
 import {buildServer} from './buildServer.js';
 import {connectDatabase} from './database/connect.js';
 import {migrateDatabase} from './database/migrate.js';
@@ -12,6 +13,7 @@ async function startServer() {
   const server = await buildServer({
     db,
     clock: {now: Date.now},
+    transcriber: settings.SPEECH_URL && createTranscriber(settings),
     logger: true,
     trustProxy: settings.TRUST_PROXY,
   });

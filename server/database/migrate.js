@@ -1,11 +1,13 @@
 import * as accounts from './migrations/001_accounts.js';
 import * as records from './migrations/002_records.js';
 import * as ledgerAndChangeLog from './migrations/003_ledger_and_change_log.js';
+import * as assistantTurns from './migrations/004_assistant_turns.js';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
   '002_records': records,
   '003_ledger_and_change_log': ledgerAndChangeLog,
+  '004_assistant_turns': assistantTurns,
 };
 
 const MIGRATION_LOCK_ID = 624;
