@@ -1,0 +1,97 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing, useTheme} from '~theme';
+import {DocumentText} from './DocumentPage';
+
+const FONT_SIZE = 11;
+const CHARACTER_WIDTH = 7.2;
+
+/** Sizes a column to its longest cell, so that an amount never wraps. */
+const measureColumn = (column, index, rows) =>
+  Math.max(
+    column.label.length,
+    ...rows.map(row => (row.cells[index] ?? '').length),
+  ) *
+    CHARACTER_WIDTH +
+  spacing.sm;
+
+// A conservative estimate of what fits on one line of the flexible column.
+const CHARACTERS_PER_LINE = 44;
+
+/** Splits `rows` into pages of about `linesPerPage` text lines. There is always at least one page. */
+export function paginateRows(rows, linesPerPage) {
+  const pages = [[]];
+  let lineCount = 0;
+  for (const row of rows) {
+    const rowLineCount = Math.ceil(
+      Math.max(...row.cells.map(cell => cell.length), 1) / CHARACTERS_PER_LINE,
+    );
+    if (lineCount > 0 && lineCount + rowLineCount > linesPerPage) {
+      pages.push([]);
+      lineCount = 0;
+    }
+    pages.at(-1).push(row);
+    lineCount += rowLineCount;
+  }
+  return pages;
+}
+
+/** `columns` is [{label, align?, isFlexible?}], and `rows` is [{cells, isEmphasized?}]. */
+const DocumentTable = ({columns, rows}) => {
+  const {colors} = useTheme();
+  const columnStyles = columns.map((column, index) =>
+    column.isFlexible
+      ? styles.flexible
+      : {width: measureColumn(column, index, rows)},
+  );
+
+  const renderCells = (cells, textProps) =>
+    columns.map((column, index) => (
+      <DocumentText
+        key={column.label}
+        size={FONT_SIZE}
+        align={column.align}
+        style={columnStyles[index]}
+        {...textProps}>
+        {cells[index]}
+      </DocumentText>
+    ));
+
+  return (
+    <View>
+      <View
+        style={[
+          styles.row,
+          {backgroundColor: colors.header, borderColor: colors.header},
+        ]}>
+        {renderCells(
+          columns.map(column => column.label),
+          {weight: 'semiBold', color: 'onHeader'},
+        )}
+      </View>
+      {rows.map(({cells, isEmphasized}, index) => (
+        <View
+          key={index}
+          style={[
+            styles.row,
+            {borderColor: colors.border},
+            isEmphasized && {backgroundColor: colors.well},
+          ]}>
+          {renderCells(cells, {weight: isEmphasized ? 'semiBold' : 'regular'})}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+  },
+  flexible: {flex: 1},
+});
+
+export default DocumentTable;

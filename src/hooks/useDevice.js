@@ -1,0 +1,6 @@
+import {useContext} from 'react';
+import {DependenciesContext} from '~providers/contexts';
+
+const useDevice = () => useContext(DependenciesContext).device;
+
+export default useDevice;

@@ -1,0 +1,6 @@
+import {useContext} from 'react';
+import {TodayContext} from '~providers/contexts';
+
+const useToday = () => useContext(TodayContext);
+
+export default useToday;

@@ -1,0 +1,3 @@
+import ChequeListScreen from './ChequeListScreen';
+
+export default {Cheques: ChequeListScreen};

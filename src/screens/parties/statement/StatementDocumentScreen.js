@@ -1,0 +1,58 @@
+import {getRecordName} from '@yolkasa/books/figures/directory';
+import {getBalanceSide, getStatement} from '@yolkasa/books/figures/statement';
+import {PARTY_RECORD_TYPES} from '@yolkasa/books/records/parties';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccountDocumentScreen, describeEntry, Screen} from '~components';
+import useBooks from '~hooks/useBooks';
+import useExistingRecord from '~hooks/useExistingRecord';
+import useFormat from '~hooks/useFormat';
+import {joinDetails} from '~translations/formatter';
+
+const StatementDocumentScreen = ({route}) => {
+  const {partyType, partyId, range} = route.params;
+  const {t} = useTranslation();
+  const format = useFormat();
+  const books = useBooks();
+  const party = useExistingRecord(PARTY_RECORD_TYPES[partyType], partyId);
+  const activity = useMemo(
+    () => getStatement(books, {partyType, partyId, ...range}),
+    [books, partyType, partyId, range],
+  );
+
+  const layout = useMemo(
+    () => ({
+      effectField: 'effect',
+      // What raises a customer's balance is a debit; what raises a driver's or supplier's is a credit.
+      isIncreaseFirst: partyType === 'customer',
+      amountLabels: [t('parties.document.debit'), t('parties.document.credit')],
+      footnote: t('parties.document.legend'),
+      formatBalance: balance =>
+        t(`parties.document.${getBalanceSide(partyType, balance)}`, {
+          amount: format.money(Math.abs(balance)),
+        }),
+      describeRow(entry) {
+        const {label, plate, note} = describeEntry(entry, {books, t, format});
+        return joinDetails(label, plate, note);
+      },
+    }),
+    [books, partyType, t, format],
+  );
+
+  if (!party) {
+    return <Screen />;
+  }
+  const name = getRecordName(party);
+  return (
+    <AccountDocumentScreen
+      title={t(`parties.${partyType}.statement`)}
+      name={name}
+      party={{...party, name}}
+      range={range}
+      activity={activity}
+      layout={layout}
+    />
+  );
+};
+
+export default StatementDocumentScreen;

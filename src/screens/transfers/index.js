@@ -1,0 +1,6 @@
+import {CollectionFormScreen, PaymentFormScreen} from './TransferFormScreen';
+
+export default {
+  CollectionForm: CollectionFormScreen,
+  PaymentForm: PaymentFormScreen,
+};

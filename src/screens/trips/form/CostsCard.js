@@ -1,0 +1,89 @@
+import {listLinkableFuelEntries} from '@yolkasa/books/figures/fuelMatches';
+import {MAX_COST_LINES} from '@yolkasa/books/limits';
+import {COST_KINDS} from '@yolkasa/books/records/tripCosts';
+import Plus from 'lucide-react-native/icons/plus';
+import {memo, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {v4 as createUuid} from 'uuid';
+import {Card, Chip, Icon, Row, SectionHeading, Text} from '~components';
+import useBooks from '~hooks/useBooks';
+import {spacing} from '~theme';
+import CostLine from './CostLine';
+
+const EMPTY_LINE = {
+  amount: null,
+  note: null,
+  paidBy: null,
+  date: null,
+  driverId: null,
+  fuelEntryId: null,
+};
+
+const CostsCard = ({costs, vehicleId, date, savedTrip, setValues}) => {
+  const {t} = useTranslation();
+  const books = useBooks();
+  const [addedLineId, setAddedLineId] = useState(null);
+  const tripId = savedTrip?.id;
+  const fuelEntries = useMemo(
+    () => listLinkableFuelEntries(books, {vehicleId, date, tripId}),
+    [books, vehicleId, date, tripId],
+  );
+
+  function addLine(kind) {
+    const id = createUuid();
+    setAddedLineId(id);
+    setValues({costs: [...costs, {...EMPTY_LINE, id, kind}]});
+  }
+
+  return (
+    <Card gap="sm">
+      <SectionHeading title={t('fields.costs')}>
+        <Row wrap gap="xs" style={styles.addButtons}>
+          {COST_KINDS.map(kind => (
+            <Chip
+              key={kind}
+              label={t(`trips.addCost.${kind}`)}
+              disabled={costs.length >= MAX_COST_LINES}
+              style={styles.addButton}
+              onPress={() => addLine(kind)}>
+              <Icon icon={Plus} size={12} />
+              <Text variant="label" color="muted">
+                {t(`trips.costKindsShort.${kind}`)}
+              </Text>
+            </Chip>
+          ))}
+        </Row>
+      </SectionHeading>
+      {costs.map((line, index) => (
+        <CostLine
+          key={line.id}
+          line={line}
+          path={`costs.${index}`}
+          trip={{vehicleId, date}}
+          autoFocus={line.id === addedLineId}
+          isSaved={Boolean(
+            savedTrip?.costs.some(other => other.id === line.id),
+          )}
+          fuelEntries={fuelEntries.filter(
+            entry =>
+              !costs.some(
+                other => other !== line && other.fuelEntryId === entry.id,
+              ),
+          )}
+          setValues={setValues}
+          onRemove={() =>
+            setValues({costs: costs.filter(other => other !== line)})
+          }
+        />
+      ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  addButtons: {flexShrink: 1, rowGap: spacing.xs},
+  addButton: {gap: 2, paddingHorizontal: spacing.sm},
+});
+
+export default memo(CostsCard);

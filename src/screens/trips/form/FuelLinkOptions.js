@@ -1,0 +1,68 @@
+// Offers to link a fuel cost line to a fuel entry, so that one purchase is one cost.
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CheckRow} from '~components';
+import useBooks from '~hooks/useBooks';
+import useFormat from '~hooks/useFormat';
+import {joinDetails} from '~translations/formatter';
+
+const FuelLinkOptions = ({
+  line,
+  path,
+  vehicleId,
+  isSaved,
+  fuelEntries,
+  setValues,
+}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const linkedEntry = useBooks().get('fuel', line.fuelEntryId);
+  const [isUserChoice, setIsUserChoice] = useState(
+    isSaved || line.amount !== null,
+  );
+  const isLinkValid =
+    linkedEntry !== undefined && linkedEntry.vehicleId === vehicleId;
+  const entries =
+    isLinkValid && !fuelEntries.includes(linkedEntry)
+      ? [linkedEntry, ...fuelEntries]
+      : fuelEntries;
+
+  // Until the user chooses, the link follows the entry whose amount matches.
+  const automaticId =
+    fuelEntries.find(entry => entry.amount === line.amount)?.id ?? null;
+  const chosenId = isLinkValid ? line.fuelEntryId : null;
+  const expectedId = isUserChoice ? chosenId : automaticId;
+
+  useEffect(() => {
+    if (expectedId !== line.fuelEntryId) {
+      setValues({[`${path}.fuelEntryId`]: expectedId});
+    }
+  }, [expectedId, line.fuelEntryId, path, setValues]);
+
+  function toggleLink(entry, isChecked) {
+    setIsUserChoice(true);
+    setValues({
+      [path]: {
+        ...line,
+        fuelEntryId: isChecked ? entry.id : null,
+        amount: line.amount ?? entry.amount,
+      },
+    });
+  }
+
+  return entries.map(entry => (
+    <CheckRow
+      key={entry.id}
+      label={t('trips.sameAsFuelEntry')}
+      hint={joinDetails(
+        format.day(entry.date),
+        format.litres(entry.litres),
+        format.money(entry.amount),
+      )}
+      isChecked={entry.id === line.fuelEntryId}
+      onChange={isChecked => toggleLink(entry, isChecked)}
+    />
+  ));
+};
+
+export default FuelLinkOptions;

@@ -1,0 +1,4 @@
+import VehicleFormScreen from './VehicleFormScreen';
+import VehicleListScreen from './VehicleListScreen';
+
+export default {Vehicles: VehicleListScreen, VehicleForm: VehicleFormScreen};

@@ -1,0 +1,142 @@
+// Keeps the in-memory books equal to the cached records with the outbox's changes applied on top.
+import {toDay} from '@yolkasa/books/days';
+import {DomainError} from '@yolkasa/books/errors';
+import {createBooks} from '@yolkasa/books/store/createBooks';
+import {evaluateChange} from '@yolkasa/books/store/evaluateChange';
+import {getRecordKey, listUnblockedEntries} from '~redux/outboxSlice';
+
+const listUnconfirmedEntries = ({outbox, cache}) =>
+  listUnblockedEntries(outbox).filter(
+    entry => entry.status === 'pending' || entry.revision > cache.revision,
+  );
+
+function diffBucket(previousItems = [], items = []) {
+  if (previousItems.length === 0) {
+    return items;
+  }
+  const unchangedItems = new Set(previousItems);
+  const recordKeys = new Set(items.map(getRecordKey));
+  const deletedItems = previousItems.filter(
+    item => !recordKeys.has(getRecordKey(item)),
+  );
+  return [
+    ...deletedItems.map(item => ({...item, record: null})),
+    ...items.filter(item => !unchangedItems.has(item)),
+  ];
+}
+
+/** Returns the writes that turn `previous` into `buckets`, deletions first. */
+function diffBuckets(previous, buckets) {
+  const writes = Object.keys({...previous, ...buckets})
+    .filter(key => previous[key] !== buckets[key])
+    .flatMap(key => diffBucket(previous[key], buckets[key]));
+  return [
+    ...writes.filter(write => !write.record),
+    ...writes.filter(write => write.record),
+  ];
+}
+
+export function createProjection({store, session, createId}) {
+  const books = createBooks();
+  const listeners = new Set();
+  let appliedState = {cache: {buckets: {}}};
+  let appliedEntries = [];
+  let undoWrites = [];
+  let latestEnteredAt = '1970-01-01T00:00:00.000Z';
+  let snapshot;
+
+  function putRecord(write) {
+    books.put(write);
+    if (write.record?.enteredAt > latestEnteredAt) {
+      latestEnteredAt = write.record.enteredAt;
+    }
+  }
+
+  function evaluateEntry({change, queuedAt}) {
+    const today = toDay(queuedAt);
+    const now = change.enteredAt ?? queuedAt;
+    return evaluateChange(books, change, {
+      today,
+      latestDay: today,
+      now,
+      userId: session.user.uid,
+      role: session.role,
+      createId,
+    });
+  }
+
+  function applyEntry(entry) {
+    try {
+      for (const write of evaluateEntry(entry).writes) {
+        undoWrites.push({
+          ...write,
+          record: books.get(write.type, write.id) ?? null,
+        });
+        putRecord(write);
+      }
+    } catch (error) {
+      // A change that no longer applies is left out here; the server decides whether it is rejected.
+      if (!(error instanceof DomainError)) {
+        throw error;
+      }
+    }
+  }
+
+  function publishSnapshot() {
+    const pendingKeys = new Set(undoWrites.map(getRecordKey));
+    snapshot = {
+      ...books,
+      isPending: (type, id) => pendingKeys.has(getRecordKey({type, id})),
+    };
+    listeners.forEach(listener => listener());
+  }
+
+  function updateBooks() {
+    const state = store.getState();
+    if (
+      state.cache === appliedState.cache &&
+      state.outbox === appliedState.outbox
+    ) {
+      return;
+    }
+    const entries = listUnconfirmedEntries(state);
+    const cacheWrites = diffBuckets(
+      appliedState.cache.buckets,
+      state.cache.buckets,
+    );
+    const isAppendOnly =
+      cacheWrites.length === 0 &&
+      appliedEntries.every(
+        (entry, index) => entry.change === entries[index]?.change,
+      );
+    const entriesToApply = isAppendOnly
+      ? entries.slice(appliedEntries.length)
+      : entries;
+    appliedState = state;
+    appliedEntries = entries;
+    if (!isAppendOnly) {
+      undoWrites.reverse().forEach(putRecord);
+      undoWrites = [];
+      cacheWrites.forEach(putRecord);
+    }
+    entriesToApply.forEach(applyEntry);
+    if (!isAppendOnly || entriesToApply.length > 0) {
+      publishSnapshot();
+    }
+  }
+
+  updateBooks();
+  publishSnapshot();
+  store.subscribe(updateBooks);
+
+  return {
+    /** The books. The object's identity changes with their content, so it can be a hook dependency. */
+    getSnapshot: () => snapshot,
+    getLatestEnteredAt: () => latestEnteredAt,
+    evaluateEntry,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

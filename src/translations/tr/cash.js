@@ -1,0 +1,48 @@
+export default {
+  title: 'Kasa defteri',
+  onHand: 'Kasadaki nakit',
+  opening: 'Devir',
+  in: 'Giren',
+  out: 'Çıkan',
+  closing: 'Kapanış',
+  addEntry: 'Kasa hareketi ekle',
+  editEntry: 'Hareketi düzenle',
+  save: 'Hareketi kaydet',
+  saved: 'Hareket kaydedildi',
+  directions: {
+    in: 'Giriş',
+    out: 'Çıkış',
+  },
+  reasonHints: {
+    in: 'Gelir sayılır.',
+    out: 'Gider sayılır.',
+    transfer: 'Yalnızca kasayı etkiler. Gelir ya da gider sayılmaz.',
+  },
+  after: 'İşlem sonrası kasa',
+  afterBelowZero: 'Kasa eksiye düşecek',
+  belowZero:
+    'Kasa ekside. Açılış kasası ya da bir tahsilat girilmemiş olabilir.',
+  deleteTitle: 'Hareket silinsin mi?',
+  deleteMessage: 'Kasa defterinden çıkar ve kasadaki nakit değişir.',
+  emptyTitle: 'Kasada ne kadar var?',
+  emptyMessage:
+    'Bir kez girin. Nakit tahsilat, yakıt ve ödemeler buraya kendiliğinden işlenir.',
+  addOpening: 'Açılış kasasını gir',
+  noMovements: 'Bu tarihlerde hareket yok',
+  noMovementsHint: 'Başka bir tarih seçin ya da hareket ekleyin.',
+  count: {
+    title: 'Kasa sayımı',
+    booksSay: 'Deftere göre',
+    counted: 'Sayılan nakit',
+    hint: 'Kasada gerçekten bulunan parayı sayıp yazın.',
+    save: 'Sayımı kaydet',
+    saved: 'Sayım farkı işlendi',
+    note: 'Kasa sayımı: {{amount}}',
+    outcomes: {
+      matches: 'Kasa defterle tutuyor.',
+      opening: '{{amount}} açılış kasası olarak işlenecek.',
+      in: '{{amount}} fazla. Diğer gelir olarak işlenecek.',
+      out: '{{amount}} eksik. Diğer gider olarak işlenecek.',
+    },
+  },
+};
