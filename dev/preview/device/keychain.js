@@ -1,0 +1,7 @@
+const KEY = 'keychain';
+
+export const keychain = {
+  readSecret: async () => localStorage.getItem(KEY),
+  writeSecret: async secret => localStorage.setItem(KEY, secret),
+  deleteSecret: async () => localStorage.removeItem(KEY),
+};

@@ -1,0 +1,4 @@
+import {createSection, createSwitch} from './elements.js';
+
+export const createConnectionSection = () =>
+  createSection('Connection', createSwitch('offline', 'Offline'));
