@@ -115,5 +115,7 @@ module.exports = {
       env: {browser: true},
     },
     {files: ['test/**'], env: {jest: true}},
+    // Playwright's fixture callback is named `use`, which is not React's.
+    {files: ['test/e2e/**'], rules: {'react-hooks/rules-of-hooks': 'off'}},
   ],
 };
