@@ -2,6 +2,7 @@ import {getPeriod, toDay} from '@yolkasa/books/days';
 import {DomainError} from '@yolkasa/books/errors';
 import {toCashBookItem} from '@yolkasa/books/figures/cashBook';
 import {buildDashboard} from '@yolkasa/books/figures/dashboard';
+import {reportQuerySchema} from '@yolkasa/books/figures/report';
 import {toStatementItem} from '@yolkasa/books/figures/statement';
 import {PARTY_RECORD_TYPES} from '@yolkasa/books/records/parties';
 import {dateRangeFields} from '@yolkasa/books/validation';
@@ -18,6 +19,7 @@ import {
   sumColumn,
   whereDateInRange,
 } from './ledgerQueries.js';
+import {fetchReport} from './reportQueries.js';
 
 const activityQuerySchema = pageQuerySchema.keys(dateRangeFields);
 
@@ -72,6 +74,13 @@ export async function registerFigureRoutes(server) {
     readSnapshot(db, session.businessId, scope =>
       readDashboard(scope, toDay(clock.now())),
     ),
+  );
+
+  server.get(
+    '/reports',
+    {schema: {querystring: reportQuerySchema}},
+    ({session, query}) =>
+      readSnapshot(db, session.businessId, scope => fetchReport(scope, query)),
   );
 
   server.get(

@@ -1,8 +1,9 @@
 // Replays random histories through the API and compares the server's figures with the phone's.
-import {addDays} from '@yolkasa/books/days';
+import {addDays, PERIOD_GROUPS} from '@yolkasa/books/days';
 import {toRequest} from '@yolkasa/books/changes/requests';
 import {getCashBook, toCashBookItem} from '@yolkasa/books/figures/cashBook';
 import {getDashboard} from '@yolkasa/books/figures/dashboard';
+import {getReport} from '@yolkasa/books/figures/report';
 import {getStatement, toStatementItem} from '@yolkasa/books/figures/statement';
 import {RECORD_TYPES} from '@yolkasa/books/records/index';
 import {PARTY_RECORD_TYPES} from '@yolkasa/books/records/parties';
@@ -66,6 +67,13 @@ describe.each([1, 2, 3, 4])('the history of seed %i', seed => {
 
   test('gives the same dashboard', async () => {
     expect(await owner.read('/dashboard')).toEqual(getDashboard(books, TODAY));
+  });
+
+  test.each(PERIOD_GROUPS)('gives the same report by %s', async group => {
+    const query = {group, from: addDays(TODAY, -70), to: addDays(TODAY, -3)};
+    expect(await owner.read(`/reports?${new URLSearchParams(query)}`)).toEqual(
+      getReport(books, query),
+    );
   });
 
   test.each(RANGES)('gives the same cash book for %j', async range => {
