@@ -1,8 +1,15 @@
 // Finds a fuel entry and a trip's fuel line that may be the same purchase, so that it is counted once.
-import {addDays} from '../days.js';
+import {addDays, countDaysBetween} from '../days.js';
+import {compareFuelEntries} from '../records/fuel.js';
 import {sliceByDate} from '../store/sortedArray.js';
 
 const MATCH_WINDOW_DAYS = 2;
+
+// Bounds the search, so that its cost does not grow with the history.
+const DUPLICATE_LOOKBACK_DAYS = 90;
+
+const countDaysApart = (first, second) =>
+  Math.abs(countDaysBetween(first.date, second.date));
 
 const listNearDate = (books, type, {vehicleId, date}) =>
   sliceByDate(books.listBy(type, 'vehicleId', vehicleId), {
@@ -10,23 +17,76 @@ const listNearDate = (books, type, {vehicleId, date}) =>
     to: addDays(date, MATCH_WINDOW_DAYS),
   });
 
+export const listLinkedTrips = (books, fuelEntryId) =>
+  books.listBy('trips', 'costs.fuelEntryId', fuelEntryId);
+
 /** Returns the vehicle's fuel entries near `date` that no trip other than `tripId` links to. */
 export const listLinkableFuelEntries = (books, {vehicleId, date, tripId}) =>
   listNearDate(books, 'fuel', {vehicleId, date}).filter(entry =>
-    books
-      .listBy('trips', 'costs.fuelEntryId', entry.id)
-      .every(trip => trip.id === tripId),
+    listLinkedTrips(books, entry.id).every(trip => trip.id === tripId),
   );
 
-/** Returns [{trip, line}] for the unlinked fuel lines of the vehicle's trips near `date`. */
+/** Returns [{trip, line}] for the unlinked fuel lines of the vehicle's trips near `date`, closest first. */
 export const listLinkableFuelLines = (books, {vehicleId, date}) =>
-  listNearDate(books, 'trips', {vehicleId, date}).flatMap(trip =>
-    trip.costs
-      .filter(
-        line =>
-          line.kind === 'fuel' &&
-          !line.fuelEntryId &&
-          (line.paidBy || trip.status !== 'cancelled'),
-      )
-      .map(line => ({trip, line})),
+  listNearDate(books, 'trips', {vehicleId, date})
+    .sort(
+      (first, second) =>
+        countDaysApart(first, {date}) - countDaysApart(second, {date}),
+    )
+    .flatMap(trip =>
+      trip.costs
+        .filter(
+          line =>
+            line.kind === 'fuel' &&
+            !line.fuelEntryId &&
+            (line.paidBy || trip.status !== 'cancelled'),
+        )
+        .map(line => ({trip, line})),
+    );
+
+/**
+ * Returns [{fuelEntry, trip, line}], newest first, for the recent unlinked fuel entries that have a fuel line of
+ * the same amount nearby. An entry and a line each appear at most once, and the closest dates pair first.
+ */
+export function listDuplicateFuelCosts(books, today) {
+  const candidates = sliceByDate(books.list('fuel'), {
+    from: addDays(today, -DUPLICATE_LOOKBACK_DAYS),
+  })
+    .filter(fuelEntry => listLinkedTrips(books, fuelEntry.id).length === 0)
+    .flatMap(fuelEntry =>
+      listLinkableFuelLines(books, fuelEntry)
+        .filter(({line}) => line.amount === fuelEntry.amount)
+        .map(match => ({fuelEntry, ...match})),
+    )
+    .sort(
+      (first, second) =>
+        countDaysApart(first.fuelEntry, first.trip) -
+        countDaysApart(second.fuelEntry, second.trip),
+    );
+
+  const pairedItems = new Set();
+  const duplicates = [];
+  for (const candidate of candidates) {
+    const {fuelEntry, line} = candidate;
+    if (!pairedItems.has(fuelEntry) && !pairedItems.has(line)) {
+      pairedItems.add(fuelEntry).add(line);
+      duplicates.push(candidate);
+    }
+  }
+  return duplicates.sort((first, second) =>
+    compareFuelEntries(second.fuelEntry, first.fuelEntry),
   );
+}
+
+/** Returns the change that points the trip's `line` to the fuel entry, after which the line posts nothing. */
+export const createFuelLinkChange = ({trip, line}, fuelEntryId) => ({
+  type: 'trips',
+  id: trip.id,
+  action: 'update',
+  fields: {
+    costs: trip.costs.map(other =>
+      other.id === line.id ? {...other, fuelEntryId} : other,
+    ),
+  },
+  base: {costs: trip.costs},
+});
