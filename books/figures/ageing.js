@@ -16,14 +16,11 @@ export const getDueDate = (entry, customer) =>
 /**
  * Returns [{entry, dueDate, outstanding}], newest first. `entry` is null for the opening balance.
  * Credits settle the oldest debt first, so the open debts are the newest ones that add up to the balance.
+ * `entries` are the customer's ledger entries, oldest first.
  */
-export function listOpenDebts(books, customerId) {
-  const customer = books.get('customers', customerId);
-  const {entries} = books.getPartyAccount('customer', customerId);
+export function allocateBalance({customer, entries, balance}) {
   const debts = [];
-  let unallocated = customer
-    ? getPartyBalance(books, 'customer', customerId)
-    : 0;
+  let unallocated = balance;
   for (let index = entries.length - 1; index >= 0 && unallocated > 0; index--) {
     const entry = entries[index];
     if (entry.effect > 0 && entry.category !== 'voidInvoice') {
@@ -42,11 +39,20 @@ export function listOpenDebts(books, customerId) {
   return debts;
 }
 
+export function listOpenDebts(books, customerId) {
+  const customer = books.get('customers', customerId);
+  return allocateBalance({
+    customer,
+    entries: books.getPartyAccount('customer', customerId).entries,
+    balance: customer ? getPartyBalance(books, 'customer', customerId) : 0,
+  });
+}
+
 /** Returns {notDue, overdue, buckets}, where `buckets` maps each AGEING_BUCKETS name to its amount. */
-export function getAgeing(books, customerId, today) {
+export function sumByAge(debts, today) {
   const buckets = Object.fromEntries(AGEING_BUCKETS.map(({name}) => [name, 0]));
   let overdue = 0;
-  for (const {dueDate, outstanding} of listOpenDebts(books, customerId)) {
+  for (const {dueDate, outstanding} of debts) {
     const daysOverdue = countDaysBetween(dueDate, today);
     buckets[
       AGEING_BUCKETS.find(bucket => daysOverdue <= bucket.maxDaysOverdue).name
@@ -55,3 +61,6 @@ export function getAgeing(books, customerId, today) {
   }
   return {notDue: buckets.notDue, overdue, buckets};
 }
+
+export const getAgeing = (books, customerId, today) =>
+  sumByAge(listOpenDebts(books, customerId), today);

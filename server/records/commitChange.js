@@ -4,6 +4,7 @@ import {applyChange} from '@yolkasa/books/changes/applyChange';
 import {runRuleAsync} from '@yolkasa/books/changes/queries';
 import {addDays, toDay} from '@yolkasa/books/days';
 import {DomainError} from '@yolkasa/books/errors';
+import {confirmTurn} from '../assistant/turnRepository.js';
 import {lockBusiness} from '../business/businessRepository.js';
 import {appendToChangeLog} from './changeLog.js';
 import {createSqlReader} from './sqlReader.js';
@@ -84,6 +85,9 @@ export function commitChange(
       createId: randomUUID,
     };
     const result = await applyAndStore(scope, locked, change, context);
+    if (change.turnId) {
+      await confirmTurn(scope, change);
+    }
     if (idempotency) {
       await transaction('idempotencyKeys').insert({
         businessId,
