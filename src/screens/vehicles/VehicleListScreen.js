@@ -1,54 +1,99 @@
 import {compareByName} from '@yolkasa/books/figures/directory';
-import {useMemo} from 'react';
+import {listExpiringDocuments} from '@yolkasa/books/figures/vehicleDocuments';
+import Archive from 'lucide-react-native/icons/archive';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  ArchivableRow,
   CardList,
+  Chip,
+  ChipScroller,
   EmptyView,
+  NoMatchesView,
   RECORD_ICONS,
   Screen,
   ScreenHeader,
 } from '~components';
 import useBooks from '~hooks/useBooks';
+import useSearch from '~hooks/useSearch';
+import useToday from '~hooks/useToday';
+import VehicleRow from './VehicleRow';
 
 const VehicleListScreen = ({navigation}) => {
   const {t} = useTranslation();
   const books = useBooks();
+  const search = useSearch();
+  const [isArchiveChosen, setIsArchiveChosen] = useState(false);
+  const expiringDocuments = listExpiringDocuments(books, useToday());
+  const activeCount = books.listBy('vehicles', 'archived', false).length;
+  const archivedCount = books.listBy('vehicles', 'archived', true).length;
+  const showsArchive = isArchiveChosen && archivedCount > 0;
+  const {matcher} = search;
   const vehicles = useMemo(
-    () => [...books.list('vehicles')].sort(compareByName),
-    [books],
+    () =>
+      books
+        .list('vehicles')
+        .filter(({plate, type, archived}) =>
+          matcher ? matcher([plate, type]) : archived === showsArchive,
+        )
+        .sort(compareByName),
+    [books, matcher, showsArchive],
   );
-  const openForm = params => navigation.navigate('VehicleForm', params);
+  const openForm = () => navigation.navigate('VehicleForm');
+
+  const viewChips = (
+    <ChipScroller>
+      <Chip
+        label={`${t('vehicles.active')} ${activeCount}`}
+        isSelected={!showsArchive}
+        onPress={() => setIsArchiveChosen(false)}
+      />
+      <Chip
+        icon={Archive}
+        label={`${t('common.archivedFilter')} ${archivedCount}`}
+        isSelected={showsArchive}
+        onPress={() => setIsArchiveChosen(true)}
+      />
+    </ChipScroller>
+  );
 
   return (
     <Screen>
       <ScreenHeader
         title={t('navigation.Vehicles')}
+        subtitle={activeCount > 0 && t('vehicles.count', {count: activeCount})}
+        search={search}
         addLabel={t('vehicles.new')}
-        onAdd={() => openForm()}
+        onAdd={openForm}
       />
       <CardList
         data={vehicles}
         keyExtractor={vehicle => vehicle.id}
         renderRow={vehicle => (
-          <ArchivableRow
-            type="vehicles"
-            record={vehicle}
-            icon={RECORD_ICONS.vehicles}
-            title={vehicle.plate}
-            subtitle={vehicle.type}
-            isPending={books.isPending('vehicles', vehicle.id)}
-            onPress={() => openForm({id: vehicle.id})}
+          <VehicleRow
+            books={books}
+            vehicle={vehicle}
+            expiringDocument={expiringDocuments.find(
+              document => document.vehicle.id === vehicle.id,
+            )}
           />
         )}
+        header={archivedCount > 0 && !matcher && viewChips}
         empty={
-          <EmptyView
-            icon={RECORD_ICONS.vehicles}
-            title={t('vehicles.emptyTitle')}
-            message={t('vehicles.emptyMessage')}
-            actionLabel={t('vehicles.add')}
-            onAction={() => openForm()}
-          />
+          matcher ? (
+            <NoMatchesView />
+          ) : (
+            <EmptyView
+              icon={RECORD_ICONS.vehicles}
+              title={t(
+                archivedCount > 0
+                  ? 'vehicles.allArchived'
+                  : 'vehicles.emptyTitle',
+              )}
+              message={t('vehicles.emptyMessage')}
+              actionLabel={t('vehicles.add')}
+              onAction={openForm}
+            />
+          )
         }
       />
     </Screen>

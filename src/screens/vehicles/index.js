@@ -1,4 +1,9 @@
+import VehicleDetailScreen from './VehicleDetailScreen';
 import VehicleFormScreen from './VehicleFormScreen';
 import VehicleListScreen from './VehicleListScreen';
 
-export default {Vehicles: VehicleListScreen, VehicleForm: VehicleFormScreen};
+export default {
+  Vehicles: VehicleListScreen,
+  VehicleDetail: VehicleDetailScreen,
+  VehicleForm: VehicleFormScreen,
+};
