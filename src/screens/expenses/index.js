@@ -1,1 +1,4 @@
-export default {};
+import ExpenseFormScreen from './ExpenseFormScreen';
+import ExpenseListScreen from './ExpenseListScreen';
+
+export default {Expenses: ExpenseListScreen, ExpenseForm: ExpenseFormScreen};
