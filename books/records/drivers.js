@@ -9,17 +9,22 @@ import {defineRecordType} from './defineRecordType.js';
 import {commonPartyFields} from './parties.js';
 import {accrueSalaries} from './salaryAccrual.js';
 
-/** Returns the first month to pay, given the driver as edited and as last saved. */
-export function resolveSalaryFrom(driver, previous, today) {
+/** Returns the first month to pay unless another is chosen. A first salary is not backdated over unsalaried months. */
+export function getDefaultSalaryFrom(savedDriver, today) {
   const nextMonth = addMonths(toMonth(today), 1);
-  // A first salary is not backdated over the unsalaried months unless the edit also sets salaryFrom.
-  const startsSalary =
-    previous?.monthlySalary === 0 && driver.monthlySalary > 0;
-  const isStale =
-    startsSalary &&
-    driver.salaryFrom === previous.salaryFrom &&
-    driver.salaryFrom < nextMonth;
-  return !driver.salaryFrom || isStale ? nextMonth : driver.salaryFrom;
+  return savedDriver?.salaryFrom &&
+    (savedDriver.monthlySalary > 0 || savedDriver.salaryFrom > nextMonth)
+    ? savedDriver.salaryFrom
+    : nextMonth;
+}
+
+function resolveSalaryFrom(driver, previous, today) {
+  if (!driver.salaryFrom) {
+    return getDefaultSalaryFrom(null, today);
+  }
+  return driver.monthlySalary > 0 && driver.salaryFrom === previous?.salaryFrom
+    ? getDefaultSalaryFrom(previous, today)
+    : driver.salaryFrom;
 }
 
 export const drivers = defineRecordType({
@@ -35,8 +40,23 @@ export const drivers = defineRecordType({
   initialState: {closedSalaryMonths: []},
 
   *prepareSave(driver, previous, context) {
-    const salaryFrom = resolveSalaryFrom(driver, previous, context.today);
-    return yield* accrueSalaries({...driver, salaryFrom}, context);
+    // Months that began before this edit are paid on the old terms, also on a phone that was offline then.
+    const catchUp = previous && (yield* accrueSalaries(previous, context));
+    const {record, dependentWrites} = yield* accrueSalaries(
+      {
+        ...driver,
+        salaryFrom: resolveSalaryFrom(driver, previous, context.today),
+        closedSalaryMonths: catchUp?.record.closedSalaryMonths ?? [],
+      },
+      context,
+    );
+    return {
+      record,
+      dependentWrites: [
+        ...(catchUp?.dependentWrites ?? []),
+        ...dependentWrites,
+      ],
+    };
   },
 
   actions: {

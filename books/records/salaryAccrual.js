@@ -7,10 +7,7 @@ import {addMonths, toMonth} from '../days.js';
 const SALARY_ID_NAMESPACE = '6f1c0b52-7a43-4c59-9d0e-3b8a5e2f4d17';
 
 /** Returns the months from `salaryFrom` up to today's that the driver has not had closed. */
-export function listOpenSalaryMonths(
-  {salaryFrom, closedSalaryMonths = []},
-  today,
-) {
+function listOpenSalaryMonths({salaryFrom, closedSalaryMonths = []}, today) {
   const months = [];
   for (
     let month = salaryFrom;
@@ -24,6 +21,16 @@ export function listOpenSalaryMonths(
 
 export const hasSalariesToAccrue = (driver, today) =>
   driver.monthlySalary > 0 && listOpenSalaryMonths(driver, today).length > 0;
+
+/** Returns the open months that get a salary, given the driver's existing `salaries`. */
+export function listPayableSalaryMonths(driver, salaries, today) {
+  const paidMonths = new Set(salaries.map(salary => toMonth(salary.date)));
+  return driver.archived
+    ? []
+    : listOpenSalaryMonths(driver, today).filter(
+        month => !paidMonths.has(month),
+      );
+}
 
 function createSalaryWrite(driver, month, context) {
   const id = createNameBasedId(`${driver.id}:${month}`, SALARY_ID_NAMESPACE);
@@ -41,14 +48,15 @@ function createSalaryWrite(driver, month, context) {
 
 export function* accrueSalaries(driver, context) {
   if (!hasSalariesToAccrue(driver, context.today)) {
-    return {record: driver};
+    return {record: driver, dependentWrites: []};
   }
   const openMonths = listOpenSalaryMonths(driver, context.today);
   const salaries = yield findRecords('salaries', 'driverId', driver.id);
-  const paidMonths = new Set(salaries.map(salary => toMonth(salary.date)));
-  const payableMonths = driver.archived
-    ? []
-    : openMonths.filter(month => !paidMonths.has(month));
+  const payableMonths = listPayableSalaryMonths(
+    driver,
+    salaries,
+    context.today,
+  );
   return {
     record: {
       ...driver,
