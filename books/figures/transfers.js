@@ -39,6 +39,13 @@ export const findLastMethod = (books, type, partyId) =>
   (books.listBy(type, 'partyId', partyId).at(-1) ?? books.list(type).at(-1))
     ?.method ?? 'cash';
 
+/** A payment to a driver is a payout while it stays within what the driver is owed, and an advance beyond that. */
+export function suggestPaymentKind(books, {partyId, amount}) {
+  const balance = getPartyBalance(books, 'driver', partyId);
+  const exceedsBalance = typeof amount === 'number' && amount > balance;
+  return balance > 0 && !exceedsBalance ? 'payout' : 'advance';
+}
+
 export const hasIdenticalTransfer = (books, type, {partyId, date, amount}) =>
   sliceByDate(books.listBy(type, 'partyId', partyId), {
     from: date,

@@ -69,7 +69,10 @@ function buildPages({activity, layout, t, format}) {
   });
 }
 
-/** `layout` is a memoized {effectField, isIncreaseFirst, amountLabels, describeRow, formatBalance, footnote?}. */
+/**
+ * `layout` is a memoized {effectField, isIncreaseFirst, amountLabels, describeRow, formatBalance, footnote?}.
+ * `summary` goes beside `party` on the first page, and `children` above the preview.
+ */
 const AccountDocumentScreen = ({
   title,
   name,
@@ -77,6 +80,8 @@ const AccountDocumentScreen = ({
   range,
   activity,
   layout,
+  summary,
+  children,
 }) => {
   const {t} = useTranslation();
   const format = useFormat();
@@ -108,8 +113,9 @@ const AccountDocumentScreen = ({
       pageIndex={pageIndex}
       pageCount={pages.length}>
       {party && (
-        <Row>
+        <Row align="flex-start" gap="xl">
           <DocumentParty label={t('documents.addressee')} party={party} />
+          {pageIndex === 0 && summary}
         </Row>
       )}
       <DocumentTable columns={columns} rows={pages[pageIndex]} />
@@ -121,8 +127,9 @@ const AccountDocumentScreen = ({
       title={title}
       name={`${name} ${period}`}
       pageCount={pages.length}
-      renderPage={renderPage}
-    />
+      renderPage={renderPage}>
+      {children}
+    </DocumentScreen>
   );
 };
 

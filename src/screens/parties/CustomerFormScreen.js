@@ -5,7 +5,9 @@ import {PartyForm, PhoneField, usePartyForm} from './PartyForm';
 
 const CustomerFormScreen = () => {
   const {t} = useTranslation();
-  const form = usePartyForm('customer', {termDays: DEFAULT_TERM_DAYS});
+  const form = usePartyForm('customer', {
+    defaults: {termDays: DEFAULT_TERM_DAYS},
+  });
   return (
     <PartyForm form={form}>
       <Card>

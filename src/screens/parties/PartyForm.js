@@ -18,13 +18,13 @@ import useRecordForm from '~hooks/useRecordForm';
 const SIGNS = [1, -1];
 
 // The number pad has no minus key, so the form holds the balance's size and sign apart.
-const toValues = ({openingBalance, ...fields}) => ({
+const splitOpeningBalance = ({openingBalance, ...fields}) => ({
   ...fields,
   openingBalance: Math.abs(openingBalance) || null,
   openingSign: openingBalance < 0 ? -1 : 1,
 });
 
-const toFields = ({openingBalance, openingSign, ...fields}) => ({
+const joinOpeningBalance = ({openingBalance, openingSign, ...fields}) => ({
   ...fields,
   openingBalance:
     openingBalance > 0 && typeof openingBalance === 'number'
@@ -32,14 +32,18 @@ const toFields = ({openingBalance, openingSign, ...fields}) => ({
       : (openingBalance ?? 0),
 });
 
-export function usePartyForm(partyType, defaults) {
+/** Takes the options of useRecordForm. */
+export function usePartyForm(
+  partyType,
+  {toValues = fields => fields, toFields = values => values, ...options} = {},
+) {
   const {t} = useTranslation();
   const form = useRecordForm({
     type: PARTY_RECORD_TYPES[partyType],
-    defaults,
     savedMessage: t(`parties.${partyType}.saved`),
-    toValues,
-    toFields,
+    toValues: fields => splitOpeningBalance(toValues(fields)),
+    toFields: values => toFields(joinOpeningBalance(values)),
+    ...options,
   });
   return {...form, partyType};
 }

@@ -2,7 +2,8 @@ import CustomerFormScreen from './CustomerFormScreen';
 import DebitFormScreen from './DebitFormScreen';
 import DriverFormScreen from './DriverFormScreen';
 import {DriverListScreen, SupplierListScreen} from './PartyListScreen';
-import StatementDocumentScreen from './statement/StatementDocumentScreen';
+import DriverSettlementScreen from './statement/DriverSettlementScreen';
+import {StatementDocumentScreen} from './statement/StatementDocumentScreen';
 import StatementScreen from './statement/StatementScreen';
 import SupplierFormScreen from './SupplierFormScreen';
 
@@ -14,5 +15,6 @@ export default {
   SupplierForm: SupplierFormScreen,
   Statement: StatementScreen,
   StatementDocument: StatementDocumentScreen,
+  DriverSettlement: DriverSettlementScreen,
   DebitForm: DebitFormScreen,
 };

@@ -1,1 +1,3 @@
-export default {};
+import SalaryFormScreen from './SalaryFormScreen';
+
+export default {SalaryForm: SalaryFormScreen};

@@ -1,13 +1,6 @@
 // One form for money received from, or paid to, a customer, a driver or a supplier.
-import {findOnlyActiveId} from '@yolkasa/books/figures/directory';
-import {
-  findLastMethod,
-  previewTransfer,
-} from '@yolkasa/books/figures/transfers';
-import {
-  PARTY_RECORD_TYPES,
-  PAYMENT_METHODS,
-} from '@yolkasa/books/records/parties';
+import {previewTransfer} from '@yolkasa/books/figures/transfers';
+import {PAYMENT_METHODS} from '@yolkasa/books/records/parties';
 import {DRIVER_PAYMENT_KINDS} from '@yolkasa/books/records/payments';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import {useTranslation} from 'react-i18next';
@@ -27,38 +20,26 @@ import {
 } from '~components';
 import useBooks from '~hooks/useBooks';
 import useFormat from '~hooks/useFormat';
-import useRecordForm from '~hooks/useRecordForm';
-import useToday from '~hooks/useToday';
 import {FORM_ROUTES} from '~routes/recordRoutes';
 import BalancePreview from './BalancePreview';
 import ChequeFields from './ChequeFields';
 import PartyFields from './PartyFields';
-import useTransferConfirmation from './useTransferConfirmation';
+import useTransferForm from './useTransferForm';
 
-const DEFAULT_PARTY_TYPES = {collections: 'customer', payments: 'driver'};
+const TRANSFER_TYPES = ['collections', 'payments'];
 
 const TransferFormScreen = ({type, navigation, route}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const books = useBooks();
   const prefill = route.params?.prefill;
-  const partyType = prefill?.partyType ?? DEFAULT_PARTY_TYPES[type];
-  const partyId =
-    prefill?.partyId ?? findOnlyActiveId(books, PARTY_RECORD_TYPES[partyType]);
-  const form = useRecordForm({
-    type,
-    defaults: {
-      partyType,
-      partyId,
-      date: useToday(),
-      method: findLastMethod(books, type, partyId),
-      kind: 'advance',
-    },
-    savedMessage: t(`transfers.${type}.saved`),
-    confirmSave: useTransferConfirmation(type, {isNew: !route.params?.id}),
-  });
+  const form = useTransferForm(type);
   const {values, record} = form;
   const isPartyKnown = Boolean(record ?? prefill?.partyId);
+  // A driver's or supplier's statement opens only payments, so money that they pay back is reached from here.
+  const canChangeDirection =
+    !record &&
+    (!prefill || (values.partyType !== 'customer' && !prefill.amount));
   const preview = values.partyId
     ? previewTransfer(books, type, values, record)
     : null;
@@ -69,15 +50,18 @@ const TransferFormScreen = ({type, navigation, route}) => {
         title={t(record ? `transfers.${type}.edit` : `recordTypes.${type}`)}
       />
       <Form form={form}>
-        {!record && !prefill && (
+        {canChangeDirection && (
           <SegmentedControl
             label={t('fields.direction')}
-            options={Object.keys(DEFAULT_PARTY_TYPES).map(value => ({
+            options={TRANSFER_TYPES.map(value => ({
               value,
               label: t(`recordTypes.${value}`),
             }))}
             value={type}
-            onChange={value => navigation.replace(FORM_ROUTES[value])}
+            onChange={value =>
+              value !== type &&
+              navigation.replace(FORM_ROUTES[value], {prefill})
+            }
           />
         )}
         <Card>
@@ -104,6 +88,7 @@ const TransferFormScreen = ({type, navigation, route}) => {
             <ChoiceField
               name="kind"
               label={t('fields.kind')}
+              value={form.kind}
               options={DRIVER_PAYMENT_KINDS.map(value => ({
                 value,
                 label: t(`entries.${value}`),

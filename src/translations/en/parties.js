@@ -66,6 +66,7 @@ export default {
     advance: 'Advance',
     pay: 'Pay',
     expense: 'Expense',
+    refund: 'Refund',
   },
   ageing: {
     title: 'Ageing',
@@ -102,5 +103,25 @@ export default {
     youOwe: '{{amount}} (Cr)',
     settled: '{{amount}}',
     legend: '(Dr) debit balance, (Cr) credit balance',
+  },
+  overpaid: 'Overpaid',
+  movements: {
+    salary: 'Salary',
+    earning: 'Trip earnings',
+    reimbursement: 'Costs the driver paid',
+    fuel: 'Fuel',
+    expense: 'Other purchases',
+    advance: 'Advances',
+    payout: 'Payments',
+    collection: 'Paid back',
+  },
+  settlement: {
+    title: 'Monthly settlement',
+    hint: 'Share it with the driver',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    youOwe: 'Owed to the driver',
+    owesYou: 'Owed by the driver',
+    settled: 'Settled',
   },
 };

@@ -29,4 +29,9 @@ export default {
     '{{amount}} is removed from the statement, and the balance changes.',
   deleteCashMessage:
     '{{amount}} is removed from the statement and the cash book, and both balances change.',
+  nothingOwedTitle: 'Prepayment or new expense?',
+  nothingOwedMessage:
+    'You owe {{name}} nothing. A new expense counts against your profit. A prepayment stays on their account for later purchases.',
+  newExpense: 'New expense',
+  prepayment: 'Prepayment',
 };

@@ -67,6 +67,7 @@ export default {
     advance: 'Avans',
     pay: 'Ödeme yap',
     expense: 'Gider',
+    refund: 'İade et',
   },
   ageing: {
     title: 'Yaşlandırma',
@@ -103,5 +104,25 @@ export default {
     youOwe: '{{amount}} (A)',
     settled: '{{amount}}',
     legend: '(B) borç bakiyesi, (A) alacak bakiyesi',
+  },
+  overpaid: 'Fazla ödeme',
+  movements: {
+    salary: 'Maaş',
+    earning: 'Sefer hakedişleri',
+    reimbursement: 'Şoförün ödediği masraflar',
+    fuel: 'Yakıt',
+    expense: 'Diğer alımlar',
+    advance: 'Avanslar',
+    payout: 'Ödemeler',
+    collection: 'Geri alınan',
+  },
+  settlement: {
+    title: 'Aylık hesap özeti',
+    hint: 'Şoförle paylaşın',
+    previousMonth: 'Önceki ay',
+    nextMonth: 'Sonraki ay',
+    youOwe: 'Şoförün alacağı',
+    owesYou: 'Şoförün borcu',
+    settled: 'Hesap kapalı',
   },
 };

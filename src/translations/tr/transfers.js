@@ -29,4 +29,9 @@ export default {
   deleteMessage: '{{amount}} ekstreden çıkar ve bakiye değişir.',
   deleteCashMessage:
     '{{amount}} ekstreden ve kasadan çıkar; iki bakiye de değişir.',
+  nothingOwedTitle: 'Ön ödeme mi, yeni gider mi?',
+  nothingOwedMessage:
+    '{{name}} hesabında borcunuz yok. Yeni gider kârınızdan düşer. Ön ödeme ise sonraki alımlar için hesapta kalır.',
+  newExpense: 'Yeni gider',
+  prepayment: 'Ön ödeme',
 };

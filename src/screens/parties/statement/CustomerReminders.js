@@ -1,10 +1,17 @@
-// What is not yet settled in a customer's balance: trips to invoice and cheques to clear.
+// What is not yet settled in a customer's balance: trips to invoice, cheques to clear and an overpayment.
 import {useNavigation} from '@react-navigation/native';
 import {getCheques} from '@yolkasa/books/figures/cheques';
+import {getPartyBalance} from '@yolkasa/books/figures/statement';
 import {getUninvoicedTrips} from '@yolkasa/books/figures/uninvoicedTrips';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import {useTranslation} from 'react-i18next';
-import {Button, ListRow, METHOD_ICONS, RowGroup} from '~components';
+import {
+  Button,
+  ListRow,
+  METHOD_ICONS,
+  RECORD_ICONS,
+  RowGroup,
+} from '~components';
 import useBooks from '~hooks/useBooks';
 import useFormat from '~hooks/useFormat';
 import {joinDetails} from '~translations/formatter';
@@ -16,6 +23,7 @@ const CustomerReminders = ({customerId}) => {
   const books = useBooks();
   const uninvoiced = getUninvoicedTrips(books, customerId);
   const held = getCheques(books, {status: 'held', customerId});
+  const balance = getPartyBalance(books, 'customer', customerId);
 
   return (
     <RowGroup>
@@ -46,6 +54,26 @@ const CustomerReminders = ({customerId}) => {
             t('common.dueOn', {date: format.day(held.cheques[0].dueDate)}),
           )}
           onPress={() => navigation.navigate('Cheques', {customerId})}
+        />
+      )}
+      {balance < 0 && (
+        <ListRow
+          icon={RECORD_ICONS.payments}
+          tone="info"
+          title={t('parties.overpaid')}
+          subtitle={format.money(Math.abs(balance))}
+          trailing={
+            <Button
+              compact
+              kind="outline"
+              label={t('parties.actions.refund')}
+              onPress={() =>
+                navigation.navigate('PaymentForm', {
+                  prefill: {partyType: 'customer', partyId: customerId},
+                })
+              }
+            />
+          }
         />
       )}
     </RowGroup>

@@ -9,8 +9,15 @@ import useExistingRecord from '~hooks/useExistingRecord';
 import useFormat from '~hooks/useFormat';
 import {joinDetails} from '~translations/formatter';
 
-const StatementDocumentScreen = ({route}) => {
-  const {partyType, partyId, range} = route.params;
+/** `renderSummary(activity)` goes beside the addressee, and `children` above the preview. */
+export const StatementDocument = ({
+  title,
+  partyType,
+  partyId,
+  range,
+  renderSummary,
+  children,
+}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const books = useBooks();
@@ -45,14 +52,18 @@ const StatementDocumentScreen = ({route}) => {
   const name = getRecordName(party);
   return (
     <AccountDocumentScreen
-      title={t(`parties.${partyType}.statement`)}
+      title={title ?? t(`parties.${partyType}.statement`)}
       name={name}
       party={{...party, name}}
       range={range}
       activity={activity}
       layout={layout}
-    />
+      summary={renderSummary?.(activity)}>
+      {children}
+    </AccountDocumentScreen>
   );
 };
 
-export default StatementDocumentScreen;
+export const StatementDocumentScreen = ({route}) => (
+  <StatementDocument {...route.params} />
+);

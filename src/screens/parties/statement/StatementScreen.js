@@ -18,6 +18,8 @@ import useDateFilter from '~hooks/useDateFilter';
 import useExistingRecord from '~hooks/useExistingRecord';
 import useFormat from '~hooks/useFormat';
 import CustomerReminders from './CustomerReminders';
+import DriverLinks from './DriverLinks';
+import PeriodTotals from './PeriodTotals';
 import StatementActions from './StatementActions';
 import StatementHeader from './StatementHeader';
 import StatementRow from './StatementRow';
@@ -37,12 +39,17 @@ const Statement = ({partyType, party}) => {
     party.openingBalance !== 0 ||
     books.getPartyAccount(partyType, partyId).entries.length > 0;
 
-  const rows = useMemo(() => {
-    const statement = getStatement(books, {partyType, partyId, ...range});
-    return hasHistory
-      ? [...statement.rows, {entry: null, balance: statement.opening}]
-      : [];
-  }, [books, partyType, partyId, range, hasHistory]);
+  const statement = useMemo(
+    () => getStatement(books, {partyType, partyId, ...range}),
+    [books, partyType, partyId, range],
+  );
+  const rows = useMemo(
+    () =>
+      hasHistory
+        ? [...statement.rows, {entry: null, balance: statement.opening}]
+        : [],
+    [statement, hasHistory],
+  );
 
   const dueDatesByEntry = useMemo(
     () =>
@@ -88,6 +95,9 @@ const Statement = ({partyType, party}) => {
         header={
           <>
             {isCustomer && <CustomerReminders customerId={partyId} />}
+            {partyType === 'driver' && (
+              <DriverLinks driver={party} range={range} />
+            )}
             {hasHistory && (
               <DateFilterChips
                 filter={dateFilter}
@@ -98,6 +108,7 @@ const Statement = ({partyType, party}) => {
                 }
               />
             )}
+            {partyType === 'supplier' && <PeriodTotals rows={statement.rows} />}
           </>
         }
         empty={
