@@ -20,20 +20,20 @@ export const DRIVERS = [
   {
     name: 'Hasan Kaya',
     phone: '0500 000 00 01',
-    monthlySalary: 3_400_000,
+    monthlySalary: 3_000_000,
     perTripPay: 150_000,
   },
   {
     name: 'İbrahim Çelik',
     phone: '0500 000 00 02',
-    monthlySalary: 3_400_000,
+    monthlySalary: 3_000_000,
     perTripPay: 150_000,
   },
   {
     name: 'Mehmet Yılmaz',
     phone: '0500 000 00 03',
-    monthlySalary: 3_200_000,
-    perTripPay: 125_000,
+    monthlySalary: 0,
+    perTripPay: 325_000,
   },
 ];
 
@@ -120,7 +120,7 @@ export const CUSTOMER_PROFILES = [
         origin: 'Söke',
         destination: 'Bodrum',
         kilometres: 130,
-        ratePerTonne: 54_000,
+        ratePerTonne: 58_000,
       },
     ],
   },
@@ -144,7 +144,75 @@ export const CUSTOMER_PROFILES = [
   },
 ];
 
-export const EXPENSES = [
+// Customers with a single load each, which scenarios.js records.
+export const SPOT_CUSTOMER_PROFILES = {
+  archived: {
+    fields: {
+      title: 'Yıldız Seramik',
+      taxOffice: 'Uşak',
+      address: 'OSB 104. Cad. No: 9, Merkez / Uşak',
+    },
+    jobs: [
+      {
+        origin: 'Uşak',
+        destination: 'Antalya',
+        kilometres: 295,
+        freightPrice: 2_250_000,
+      },
+    ],
+  },
+  bouncedCheque: {
+    fields: {
+      title: 'Kuzey Tekstil',
+      taxOffice: 'Çorlu',
+      address: 'Çerkezköy Yolu No: 71, Çorlu / Tekirdağ',
+    },
+    jobs: [
+      {
+        origin: 'Denizli',
+        destination: 'Çorlu',
+        kilometres: 660,
+        freightPrice: 4_200_000,
+      },
+    ],
+  },
+  partPaid: {
+    fields: {
+      title: 'Toprak Tarım Ürünleri',
+      taxOffice: 'Salihli',
+      address: 'Hal Yolu No: 16, Salihli / Manisa',
+    },
+    jobs: [
+      {
+        origin: 'Salihli',
+        destination: 'İstanbul',
+        kilometres: 480,
+        freightPrice: 3_500_000,
+      },
+    ],
+  },
+};
+
+export const MONTHLY_EXPENSES = [
+  {
+    dayOfMonth: '15',
+    category: 'office',
+    note: 'Yazıhane kirası',
+    amount: 1_800_000,
+  },
+  {dayOfMonth: '20', category: 'office', note: 'Mali müşavir', amount: 750_000},
+  {dayOfMonth: '26', category: 'tax', note: 'SGK primleri', amount: 3_640_000},
+];
+
+export const PETTY_CASH_NOTES = [
+  'Çay ocağı',
+  'Öğle yemeği',
+  'Kargo',
+  'Kırtasiye',
+  'Temizlik',
+];
+
+export const VEHICLE_EXPENSES = [
   {
     category: 'repair',
     note: 'Balata ve disk',

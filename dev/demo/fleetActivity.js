@@ -1,17 +1,31 @@
 // A day in the life of one lorry: its trip, fuel and upkeep.
 import {calculateFreightPrice} from '@yolkasa/books/figures/tripProfit';
 import {multiplyByQuantity} from '@yolkasa/books/money';
-import {EXPENSES} from './demoFirm.js';
+import {VEHICLE_EXPENSES} from './demoFirm.js';
 
 const DIESEL_PRICE = 5_850;
-const REFUEL_DISTANCE_KM = 350;
 
 // Includes the empty leg to the next load.
-const DISTANCE_FACTOR = 1.3;
+const DISTANCE_FACTOR = 1.6;
 
-function refuel({recorder, random, fuelStation, date}, unit) {
-  const litres = Math.round(
-    (unit.kilometresSinceFuel * random.nextInteger(295, 345)) / 1000,
+// Salaries post on the 1st. These days have more trips and no upkeep, so the month's net soon turns positive.
+const BUSY_DAY_COUNT = 6;
+
+export const createFuelEntry = ({recorder, random, date}, unit, fields) =>
+  recorder.createRecord('fuel', {
+    vehicleId: unit.vehicleId,
+    date,
+    amount: multiplyByQuantity(
+      DIESEL_PRICE + random.nextInteger(-12, 12) * 10,
+      fields.litres,
+    ),
+    ...fields,
+  });
+
+function fillTank(context, unit, kilometres) {
+  const {random, fuelStation} = context;
+  const consumedLitres = Math.round(
+    (kilometres * random.nextInteger(295, 345)) / 1000,
   );
   const payer = random.pickItem([
     {supplierId: fuelStation.id},
@@ -19,65 +33,68 @@ function refuel({recorder, random, fuelStation, date}, unit) {
     {paidCash: true},
     {},
   ]);
-  unit.odometer += unit.kilometresSinceFuel;
-  unit.kilometresSinceFuel = 0;
-  const amount = multiplyByQuantity(
-    DIESEL_PRICE + random.nextInteger(-12, 12) * 10,
+  const litres = consumedLitres - unit.partialFillLitres;
+  unit.odometer += kilometres;
+  unit.partialFillLitres = 0;
+  return createFuelEntry(context, unit, {
     litres,
-  );
-  return recorder.createRecord('fuel', {
-    vehicleId: unit.vehicleId,
-    date,
-    litres,
-    amount,
     odometer: unit.odometer,
     ...payer,
   });
 }
 
-function createTrip(context, unit) {
-  const {recorder, random, customers, date} = context;
-  const customer = random.pickItem(customers);
-  const {kilometres, ...job} = random.pickItem(customer.jobs);
-  const tonnage = random.nextInteger(2300, 2700) / 100;
-  unit.kilometresSinceFuel += Math.round(kilometres * DISTANCE_FACTOR);
-  const fuelEntry =
-    unit.kilometresSinceFuel > REFUEL_DISTANCE_KM && refuel(context, unit);
-  const costs = [
-    fuelEntry && {
-      kind: 'fuel',
-      amount: fuelEntry.amount,
-      fuelEntryId: fuelEntry.id,
-    },
-    {
-      kind: 'toll',
-      amount: kilometres * random.nextInteger(2, 5) * 100,
-      paidBy: 'bank',
-    },
-    random.nextBoolean(0.3) && {
-      kind: 'other',
-      note: 'Hamaliye',
-      amount: random.nextInteger(4, 9) * 10_000,
-      paidBy: random.pickItem(['cash', 'driver']),
-    },
-  ];
+/** Saves a planned trip. `fields` add to or replace those of the job. */
+export function planTrip(context, {unit, customer, job}, fields) {
+  const {recorder, random, date} = context;
+  const {kilometres, ...jobFields} = job;
+  const tonnage = random.nextInteger(230, 270) / 10;
   return recorder.createRecord('trips', {
-    freightPrice: calculateFreightPrice({
-      tonnage,
-      ratePerTonne: job.ratePerTonne,
-    }),
-    ...job,
+    freightPrice: calculateFreightPrice({...jobFields, tonnage}),
+    ...jobFields,
     date,
     tonnage,
     customerId: customer.id,
     vehicleId: unit.vehicleId,
     driverId: unit.driverId,
-    costs: costs.filter(Boolean),
+    ...fields,
   });
 }
 
+/** Saves a planned trip with its costs. The first cost line points to the trip's fuel entry. */
+export function startTrip(context, assignment) {
+  const {random} = context;
+  const {unit, job} = assignment;
+  const fuelEntry = fillTank(
+    context,
+    unit,
+    Math.round(job.kilometres * DISTANCE_FACTOR) + random.nextInteger(0, 20),
+  );
+  const costs = [
+    {kind: 'fuel', amount: fuelEntry.amount, fuelEntryId: fuelEntry.id},
+    {
+      kind: 'toll',
+      amount: job.kilometres * random.nextInteger(2, 5) * 100,
+      paidBy: 'bank',
+    },
+    random.nextBoolean(0.5) && {
+      kind: 'other',
+      note: random.pickItem(['Hamaliye', 'Kantar', 'Tır parkı']),
+      amount: random.nextInteger(3, 9) * 10_000,
+      paidBy: random.pickItem(['cash', 'cash', 'driver']),
+    },
+  ];
+  return planTrip(context, assignment, {costs: costs.filter(Boolean)});
+}
+
+function startRandomTrip(context, unit) {
+  const customer = context.random.pickItem(context.customers);
+  const job = context.random.pickItem(customer.jobs);
+  return startTrip(context, {unit, customer, job});
+}
+
 function createExpense({recorder, random, garage, date}, {vehicleId}) {
-  const {minLira, maxLira, isAtGarage, ...expense} = random.pickItem(EXPENSES);
+  const {minLira, maxLira, isAtGarage, ...expense} =
+    random.pickItem(VEHICLE_EXPENSES);
   const party = isAtGarage && {partyType: 'supplier', partyId: garage.id};
   recorder.createRecord('expenses', {
     ...expense,
@@ -90,14 +107,17 @@ function createExpense({recorder, random, garage, date}, {vehicleId}) {
 
 /** `unit` is a vehicle with its driver, and carries its state from day to day. */
 export function recordFleetDay(context, unit) {
-  const {recorder, random, date, isLastDay} = context;
+  const {recorder, random, date} = context;
+  const isBusyDay = Number(date.slice(8)) <= BUSY_DAY_COUNT;
+  const returnLoadProbability = isBusyDay ? 0.6 : 0;
+  const tripProbability = unit.plannedTripId ? returnLoadProbability : 0.75;
   if (unit.plannedTripId) {
     recorder.runAction('trips', unit.plannedTripId, 'complete');
   }
-  unit.plannedTripId = random.nextBoolean(isLastDay ? 0.9 : 0.45)
-    ? createTrip(context, unit).id
+  unit.plannedTripId = random.nextBoolean(tripProbability)
+    ? startRandomTrip(context, unit).id
     : null;
-  if (random.nextBoolean(0.08)) {
+  if (!isBusyDay && random.nextBoolean(0.18)) {
     createExpense(context, unit);
   }
   if (random.nextBoolean(0.08)) {

@@ -1,6 +1,7 @@
 // Generates a firm's history day by day, through the real rules.
 import {addDays, getPeriod, toMonth} from '@yolkasa/books/days';
 import {createChangeRecorder} from './changeRecorder.js';
+import {createCustomer} from './customerActivity.js';
 import {
   BUSINESS,
   CUSTOMER_PROFILES,
@@ -12,11 +13,12 @@ import {
 import {recordFleetDay} from './fleetActivity.js';
 import {recordOfficeDay} from './officeActivity.js';
 import {createRandom} from './random.js';
+import {createScenarioRunner} from './scenarios.js';
 
 function createUnit(recorder, {vehicle, driver, index, firstDay, today}) {
   const documents = {
-    inspectionDue: addDays(today, 12 + index * 95),
-    insuranceDue: addDays(today, 70 + index * 60),
+    inspectionDue: addDays(today, 12 + ((index * 95) % 350)),
+    insuranceDue: addDays(today, 70 + ((index * 60) % 290)),
   };
   return {
     vehicleId: recorder.createRecord('vehicles', {...vehicle, ...documents}).id,
@@ -25,7 +27,7 @@ function createUnit(recorder, {vehicle, driver, index, firstDay, today}) {
       salaryFrom: toMonth(firstDay),
     }).id,
     odometer: vehicle.startOdometer,
-    kilometresSinceFuel: 0,
+    partialFillLitres: 0,
   };
 }
 
@@ -56,14 +58,9 @@ export function generateFirm({
         today,
       }),
     ),
-    customers: customerProfiles.map(profile => ({
-      ...profile,
-      id: recorder.createRecord('customers', {
-        taxNo: '1111111114',
-        phone: '0212 000 00 00',
-        ...profile.fields,
-      }).id,
-    })),
+    customers: customerProfiles.map(profile =>
+      createCustomer(recorder, profile),
+    ),
     fuelStation: recorder.createRecord('suppliers', FUEL_STATION),
     garage: recorder.createRecord('suppliers', GARAGE),
   };
@@ -74,6 +71,7 @@ export function generateFirm({
     reason: 'opening',
   });
 
+  const recordScenarioDay = createScenarioRunner(today);
   for (let date = firstDay; date <= today; date = addDays(date, 1)) {
     if (date !== firstDay) {
       recorder.startDay(date);
@@ -86,6 +84,7 @@ export function generateFirm({
     const context = {...firm, date, isLastDay: date === today};
     recordOfficeDay(context);
     firm.units.forEach(unit => recordFleetDay(context, unit));
+    recordScenarioDay(context);
   }
   return recorder;
 }

@@ -10,6 +10,9 @@ import {generateFirm} from './generateFirm.js';
 
 const STAFF_RECORD_TYPES = ['invoices', 'fuel', 'collections'];
 
+const isStaffChange = ({type, action}) =>
+  STAFF_RECORD_TYPES.includes(type) && action !== 'void';
+
 async function insertDemoFirm(db) {
   const {steps} = generateFirm({today: toDay(Date.now())});
   const createServicesAt = ({now}) => ({
@@ -38,7 +41,7 @@ async function insertDemoFirm(db) {
   });
 
   for (const step of steps) {
-    const member = STAFF_RECORD_TYPES.includes(step.change.type)
+    const member = isStaffChange(step.change)
       ? {userId: staff.id, role: 'staff'}
       : {userId: owner.id, role: 'owner'};
     await commitChange(

@@ -1,58 +1,17 @@
-// A day in the office: invoices, collections, settlements and the cash box.
-import {addDays, getWeekdayIndex} from '@yolkasa/books/days';
+// A day in the office: customers, settlements, overheads and the cash box.
+import {getWeekdayIndex} from '@yolkasa/books/days';
 import {getCashBalance} from '@yolkasa/books/figures/cashBook';
-import {getCheques} from '@yolkasa/books/figures/cheques';
 import {getStatement} from '@yolkasa/books/figures/statement';
-import {getUninvoicedTrips} from '@yolkasa/books/figures/uninvoicedTrips';
-import {MAX_INVOICE_LINES} from '@yolkasa/books/limits';
 import {PARTY_RECORD_TYPES} from '@yolkasa/books/records/parties';
-import {sliceByDate} from '@yolkasa/books/store/sortedArray';
+import {
+  clearDueCheques,
+  collectDebts,
+  issueInvoice,
+} from './customerActivity.js';
+import {MONTHLY_EXPENSES, PETTY_CASH_NOTES} from './demoFirm.js';
 
 const SETTLEMENT_DAY = '05';
 const CASH_FLOAT_PER_VEHICLE = 2_000_000;
-
-function issueInvoice({recorder, date}, customerId) {
-  const {books} = recorder;
-  const lines = getUninvoicedTrips(books, customerId)
-    .trips.slice(0, MAX_INVOICE_LINES)
-    .map(trip => ({
-      tripId: trip.id,
-      qty: 1,
-      unitPrice: trip.freightPrice,
-      description: [
-        trip.date.split('-').reverse().join('.'),
-        books.get('vehicles', trip.vehicleId).plate,
-        `${trip.origin} – ${trip.destination}`,
-      ].join(' · '),
-    }));
-  if (lines.length > 0) {
-    recorder.createRecord('invoices', {customerId, date, lines});
-  }
-}
-
-function collectInvoices({recorder, date}, {id, method, paysAfterDays}) {
-  const issueDate = addDays(date, -paysAfterDays);
-  for (const invoice of sliceByDate(
-    recorder.books.listBy('invoices', 'customerId', id),
-    {from: issueDate, to: issueDate},
-  )) {
-    recorder.createRecord('collections', {
-      partyType: 'customer',
-      partyId: id,
-      date,
-      amount: invoice.payable,
-      method,
-      dueDate: addDays(date, 20),
-    });
-  }
-}
-
-function clearDueCheques({recorder, date}) {
-  const {cheques} = getCheques(recorder.books, {status: 'held'});
-  for (const {id} of cheques.filter(cheque => cheque.dueDate < date)) {
-    recorder.updateRecord('collections', id, {chequeStatus: 'cleared'});
-  }
-}
 
 function settleLastMonth({recorder, date}, partyType) {
   for (const {id: partyId} of recorder.books.list(
@@ -89,25 +48,36 @@ function rebalanceCash({recorder, units, date}) {
   }
 }
 
+function payOverheads({recorder, random, date, isLastDay}) {
+  for (const {dayOfMonth, ...expense} of MONTHLY_EXPENSES) {
+    if (date.endsWith(dayOfMonth)) {
+      recorder.createRecord('expenses', {...expense, date, method: 'bank'});
+    }
+  }
+  if (isLastDay || random.nextBoolean(0.2)) {
+    recorder.createRecord('expenses', {
+      date,
+      category: 'office',
+      method: 'cash',
+      note: random.pickItem(PETTY_CASH_NOTES),
+      amount: random.nextInteger(18, 95) * 1_000,
+    });
+  }
+}
+
 export function recordOfficeDay(context) {
-  const {recorder, customers, date} = context;
+  const {customers, date} = context;
   customers.forEach((customer, index) => {
     if (getWeekdayIndex(date) === index % 5) {
       issueInvoice(context, customer.id);
     }
-    collectInvoices(context, customer);
+    collectDebts(context, customer);
   });
   clearDueCheques(context);
   if (date.endsWith(SETTLEMENT_DAY)) {
     settleLastMonth(context, 'driver');
     settleLastMonth(context, 'supplier');
-    recorder.createRecord('expenses', {
-      date,
-      category: 'office',
-      amount: 1_400_000,
-      method: 'bank',
-      note: 'Yazıhane kirası',
-    });
   }
   rebalanceCash(context);
+  payOverheads(context);
 }
