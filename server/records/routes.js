@@ -3,13 +3,18 @@ import {listClientActions} from '@yolkasa/books/changes/requests';
 import {DomainError} from '@yolkasa/books/errors';
 import {RECORD_TYPES} from '@yolkasa/books/records/index';
 import {readSnapshot} from '../database/connect.js';
-import {fetchPage, pageQuerySchema} from '../http/pagination.js';
+import {
+  fetchPage,
+  listRecordSortColumns,
+  pageQuerySchema,
+} from '../http/pagination.js';
 import {idParamsSchema} from '../http/requestValidation.js';
 import {addChangeRoute} from './changeRoute.js';
 import {findRecord, hydrateRecords, queryRecords} from './recordRepository.js';
 
-function addReadRoutes(server, {type, fields}) {
-  const sortColumns = [...(fields.date ? ['date'] : []), 'enteredAt', 'id'];
+function addReadRoutes(server, definition) {
+  const {type} = definition;
+  const sortColumns = listRecordSortColumns(definition);
 
   server.get(
     `/${type}`,
