@@ -5,22 +5,31 @@ import {createFieldError, DomainError} from '../errors.js';
 import {MAX_COST_LINES} from '../limits.js';
 import {getDefinition, pickEditableFields} from '../records/index.js';
 import {assertPermission} from '../roles.js';
-import {parseFields} from '../validation.js';
+import {idField, makeOptional, parseFields} from '../validation.js';
 import {mergeEdit} from './merge.js';
 import {getRecord, isIdUsed} from './queries.js';
 import {assertReferencesExist, assertUnreferenced} from './references.js';
 
-// Lines are merged before the record is validated, so their shape is checked first.
-const mergeableLinesField = Joi.array()
+const baseLinesField = Joi.array()
   .max(MAX_COST_LINES)
-  .items(Joi.object().unknown())
+  .items(Joi.object({id: makeOptional(idField)}).unknown())
   .allow(null);
 
-function assertMergeable({lineField}, fields, base) {
-  if (lineField) {
-    const schema = Joi.object({[lineField]: mergeableLinesField}).unknown();
-    parseFields(schema.keys({base: schema}), {...fields, base});
+/** Validates the lines of an edit before they are merged, so that an error's index is the sender's. */
+function parseEditedLines(definition, {fields, base}) {
+  const {lineField} = definition;
+  if (!lineField || !Object.hasOwn(fields, lineField)) {
+    return {fields, base};
   }
+  const schema = Joi.object({
+    [lineField]: definition.fields[lineField],
+    base: Joi.object({[lineField]: baseLinesField}).unknown(),
+  }).unknown();
+  const {base: validBase, ...validFields} = parseFields(schema, {
+    ...fields,
+    base,
+  });
+  return {fields: validFields, base: validBase};
 }
 
 /** Runs the checks that every saved record passes, and returns its write followed by the dependent writes. */
@@ -41,7 +50,7 @@ function* saveRecord(definition, draft, previous, context) {
 
 function* createRecord(definition, change, context) {
   const fields = parseFields(definition.schema, change.fields);
-  if (yield isIdUsed(definition.type, change.id)) {
+  if (yield isIdUsed(change.id)) {
     throw new DomainError('duplicateId');
   }
   const draft = {
@@ -56,12 +65,10 @@ function* createRecord(definition, change, context) {
   return yield* saveRecord(definition, draft, undefined, context);
 }
 
-function* updateRecord(definition, current, {fields, base}, context) {
-  assertMergeable(definition, fields, base);
+function* updateRecord(definition, current, change, context) {
   const merged = mergeEdit({
     current,
-    fields,
-    base,
+    ...parseEditedLines(definition, change),
     lineField: definition.lineField,
   });
   const editableFields = pickEditableFields(definition.type, current);

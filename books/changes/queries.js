@@ -4,8 +4,8 @@
 /** The record, or undefined. */
 export const getRecord = (type, id) => ({method: 'getRecord', type, id});
 
-/** Whether a record has or had this id. */
-export const isIdUsed = (type, id) => ({method: 'isIdUsed', type, id});
+/** Whether a record of any type has or had this id. */
+export const isIdUsed = id => ({method: 'isIdUsed', id});
 
 /** Records whose `field` equals `value`. A field such as "costs.driverId" matches any line. */
 export const findRecords = (type, field, value, {limit} = {}) => ({

@@ -21,7 +21,7 @@ export const timestampField = Joi.string()
 
 // The keys of a request body that describe the change and are not fields of the record.
 const emptyEnvelope = Joi.object({}).unknown();
-const updateEnvelope = emptyEnvelope.keys({base: Joi.object()});
+const updateEnvelope = emptyEnvelope.keys({base: Joi.object().empty(null)});
 const createEnvelope = emptyEnvelope.keys({
   id: makeOptional(idField),
   enteredAt: makeOptional(timestampField),

@@ -27,8 +27,11 @@ const costLineSchema = Joi.object({
   fuelEntryId: makeOptional(idField),
 });
 
+const haveSameId = (first, second) =>
+  Boolean(first?.id) && first.id === second?.id;
+
 export const costLinesField = makeOptional(
-  Joi.array().max(MAX_COST_LINES).items(costLineSchema),
+  Joi.array().max(MAX_COST_LINES).items(costLineSchema).unique(haveSameId),
   [],
 );
 
@@ -64,9 +67,6 @@ export function* resolveCostLines(trip, previous, context) {
   const lines = [];
   for (const [index, line] of trip.costs.entries()) {
     const path = `costs.${index}`;
-    if (lines.some(other => other.id === line.id)) {
-      throw createFieldError(`${path}.id`, 'duplicateItem');
-    }
     if (line.fuelEntryId) {
       yield* assertFuelLinkValid(line, path, trip);
     }

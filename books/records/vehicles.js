@@ -48,6 +48,9 @@ export const vehicles = defineRecordType({
 
   *prepareSave(vehicle, previous) {
     const plateKey = toPlateKey(vehicle.plate);
+    if (plateKey === '') {
+      throw createFieldError('plate', 'invalidFormat');
+    }
     const matches = yield findRecords('vehicles', 'plateKey', plateKey);
     const duplicate = matches.find(match => match.id !== vehicle.id);
     if (duplicate) {

@@ -1,6 +1,7 @@
 // Runs the change rules against in-memory books.
 import {applyChange} from '../changes/applyChange.js';
 import {runRule} from '../changes/queries.js';
+import {RECORD_TYPES} from '../records/index.js';
 import {findDateRange, sliceByDate} from './sortedArray.js';
 
 function findAdjacentRecords(records, record) {
@@ -24,7 +25,8 @@ function findAdjacentRecords(records, record) {
 /** Answers the queries in changes/queries.js. */
 export const createBooksReader = books => ({
   getRecord: ({type, id}) => books.get(type, id),
-  isIdUsed: ({type, id}) => books.get(type, id) !== undefined,
+  isIdUsed: ({id}) =>
+    Object.keys(RECORD_TYPES).some(type => books.get(type, id)),
   findRecords: ({type, field, value, limit}) =>
     books.listBy(type, field, value).slice(0, limit),
   findAdjacentRecords: ({type, field, record}) =>

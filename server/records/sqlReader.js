@@ -1,4 +1,5 @@
 // Answers the queries of the change rules (books/changes/queries.js) from PostgreSQL.
+import {RECORD_TYPES} from '@yolkasa/books/records/index';
 import {
   findRecord,
   hydrateRecords,
@@ -22,10 +23,12 @@ export function createSqlReader(scope, business) {
       return recordsByKey.get(key);
     },
 
-    async isIdUsed({type, id}) {
+    async isIdUsed({id}) {
+      // Naming the types lets PostgreSQL use the whole primary key.
       const row = await scope
         .db('recordRevisions')
-        .where({businessId: scope.businessId, type, id})
+        .where({businessId: scope.businessId, id})
+        .whereIn('type', Object.keys(RECORD_TYPES))
         .first('id');
       return row !== undefined;
     },
