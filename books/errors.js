@@ -38,6 +38,15 @@ export const ERRORS = {
     status: 409,
     message: 'The user already belongs to a business.',
   },
+  memberExists: {
+    status: 409,
+    message: 'A member of this business has this email.',
+  },
+  ownsBusiness: {
+    status: 409,
+    message:
+      'The owner cannot be removed or deleted while the business exists.',
+  },
   plateInUse: {status: 409, message: 'Another vehicle has this plate.'},
   recordInUse: {
     status: 409,
@@ -107,6 +116,11 @@ export const ERRORS = {
     status: 503,
     message: 'The transcription server is not configured or did not answer.',
   },
+  mailUnavailable: {
+    status: 503,
+    message: 'The SMTP server did not accept the mail; nothing was saved.',
+  },
+  databaseUnavailable: {status: 503, message: 'PostgreSQL did not answer.'},
   serverError: {
     status: 500,
     message: 'The server failed to process the request.',
@@ -115,13 +129,14 @@ export const ERRORS = {
 
 /** A rejection by a business rule. `fields` maps a field path to {code, ...values}. */
 export class DomainError extends Error {
-  constructor(code, {fields, current} = {}) {
+  constructor(code, {fields, current, retryAfterSeconds} = {}) {
     super(ERRORS[code].message);
     this.name = 'DomainError';
     this.code = code;
     this.status = ERRORS[code].status;
     this.fields = fields;
     this.current = current;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 
   toJSON() {

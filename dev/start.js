@@ -1,8 +1,9 @@
-// `npm run dev`: the server, the demo firm and the browser preview.
+// `npm run dev`: the server, its mail inbox, the demo firm and the browser preview.
 import closeWithGrace from 'close-with-grace';
 import {createTranscriber} from '../server/assistant/transcriber.js';
 import {DEVELOPMENT_DATABASE_URL} from './database.js';
 import {loadDemoFirm} from './demo/loadDemoFirm.js';
+import {createInboxPlugin} from './mail/inboxPlugin.js';
 import {startPreview} from './preview/startPreview.js';
 import {startApi} from './startApi.js';
 
@@ -20,7 +21,12 @@ async function startDevelopment() {
     'Loading the demo firm and building the preview. The first build takes about a minute.',
   );
   const [preview] = await Promise.all([
-    startPreview({port: Number(PREVIEW_PORT), apiUrl: api.url, watch: true}),
+    startPreview({
+      port: Number(PREVIEW_PORT),
+      apiUrl: api.url,
+      watch: true,
+      plugins: [createInboxPlugin(api.inbox.mails)],
+    }),
     loadDemoFirm(api.db),
   ]);
   closeWithGrace(async ({err}) => {

@@ -1,23 +1,32 @@
 // The production entry point: applies the migrations and listens.
 import closeWithGrace from 'close-with-grace';
+import {scheduleCleanup} from './accounts/cleanup.js';
 import {createTranscriber} from './assistant/transcriber.js';
 import {buildServer} from './buildServer.js';
-import {connectDatabase} from './database/connect.js';
+import {assertDatabaseReachable, connectDatabase} from './database/connect.js';
 import {migrateDatabase} from './database/migrate.js';
+import {createMailer} from './mail/createMailer.js';
 import {readSettings} from './settings.js';
 
 async function startServer() {
   const settings = readSettings(process.env);
+  await assertDatabaseReachable(settings.DATABASE_URL);
   const db = connectDatabase(settings.DATABASE_URL);
   await migrateDatabase(db);
   const server = await buildServer({
     db,
     clock: {now: Date.now},
+    mailer: createMailer(settings),
     transcriber: settings.SPEECH_URL && createTranscriber(settings),
-    logger: true,
+    requestsPerMinute: settings.REQUESTS_PER_MINUTE,
+    logger: {level: 'info'},
     trustProxy: settings.TRUST_PROXY,
   });
-  closeWithGrace(async () => {
+  scheduleCleanup(server);
+  closeWithGrace({logger: server.log}, async ({err}) => {
+    if (err) {
+      server.log.fatal(err);
+    }
     await server.close();
     await db.destroy();
   });

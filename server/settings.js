@@ -1,6 +1,16 @@
 // Reads and validates the server's environment variables.
 import Joi from 'joi';
 
+const proxyAddressesSchema = Joi.array().items(
+  Joi.string()
+    .trim()
+    .ip({version: ['ipv4', 'ipv6']}),
+  Joi.string().trim().valid('loopback', 'linklocal', 'uniquelocal'),
+);
+const proxyListField = Joi.string().custom(text =>
+  Joi.attempt(text.split(','), proxyAddressesSchema),
+);
+
 const settingsSchema = Joi.object({
   DATABASE_URL: Joi.string()
     .pattern(/^postgres(ql)?:\/\//)
@@ -9,7 +19,12 @@ const settingsSchema = Joi.object({
   SMTP_URL: Joi.string()
     .uri({scheme: ['smtp', 'smtps']})
     .required(),
-  MAIL_FROM: Joi.string().required(),
+  MAIL_FROM: Joi.string()
+    .pattern(/\S@\S/)
+    .required()
+    .messages({
+      'string.pattern.base': '{#label} must contain an e-mail address',
+    }),
   SPEECH_URL: Joi.string()
     .uri({scheme: ['http', 'https']})
     .empty(''),
@@ -17,9 +32,14 @@ const settingsSchema = Joi.object({
   SPEECH_KEY: Joi.string().empty(''),
   HOST: Joi.string().hostname().empty('').default('127.0.0.1'),
   PORT: Joi.number().port().empty('').default(3000),
-  TRUST_PROXY: Joi.alternatives(Joi.boolean(), Joi.string())
+  TRUST_PROXY: Joi.alternatives(Joi.boolean(), proxyListField)
     .empty('')
-    .default(false),
+    .default(false)
+    .error(
+      new Error(
+        'TRUST_PROXY must be true, false or a comma-separated list of IP addresses and CIDR ranges',
+      ),
+    ),
   REQUESTS_PER_MINUTE: Joi.number().integer().min(1).empty('').default(3000),
 });
 

@@ -1,48 +1,48 @@
-import {signInSchema, signUpSchema} from '@yolkasa/books/accounts';
-import {toDay} from '@yolkasa/books/days';
-import {findBusiness} from '../business/businessRepository.js';
-import {createSession, deleteSession} from './sessions.js';
-import {createUser, toPublicUser, verifyCredentials} from './users.js';
+// The signed-in user's own account. None of these routes needs a business.
+import {
+  changePasswordSchema,
+  confirmPasswordSchema,
+  updateUserSchema,
+} from '@yolkasa/books/accounts';
+import {confirmPassword} from './credentials.js';
+import {readProfile} from './profile.js';
+import {changePassword, deleteUser, setLanguage} from './users.js';
+
+const config = {access: 'user'};
 
 export async function registerAccountRoutes(server) {
   const {services} = server;
-  const {db, clock} = services;
+  const {db} = services;
 
-  const signIn = async user => ({
-    token: await createSession(services, user.id),
-    user: toPublicUser(user),
-  });
+  server.get('/me', {config}, ({session}) => readProfile(services, session));
 
-  server.post(
-    '/auth/sign-up',
-    {config: {access: 'public'}, schema: {body: signUpSchema}},
-    async (request, reply) => {
-      const user = await createUser(services, request.body);
-      reply.code(201);
-      return signIn(user);
+  server.patch(
+    '/me',
+    {config, schema: {body: updateUserSchema}},
+    async ({session, body}) => {
+      await setLanguage(db, session.userId, body.language);
+      return readProfile(services, {...session, language: body.language});
     },
   );
 
-  server.post(
-    '/auth/sign-in',
-    {config: {access: 'public'}, schema: {body: signInSchema}},
-    async request => signIn(await verifyCredentials(db, request.body)),
-  );
-
-  server.post(
-    '/auth/sign-out',
-    {config: {access: 'user'}},
+  server.delete(
+    '/me',
+    {config, schema: {body: confirmPasswordSchema}},
     async (request, reply) => {
-      await deleteSession(db, request.session.tokenHash);
+      await deleteUser(db, await confirmPassword(request));
       return reply.code(204).send();
     },
   );
 
-  server.get('/me', {config: {access: 'user'}}, async ({session}) => ({
-    user: toPublicUser({...session, id: session.userId}),
-    business:
-      session.businessId &&
-      (await findBusiness(db, session.businessId, toDay(clock.now()))),
-    role: session.role,
-  }));
+  server.post(
+    '/me/password',
+    {config, schema: {body: changePasswordSchema}},
+    async (request, reply) => {
+      await changePassword(db, await confirmPassword(request), {
+        newPassword: request.body.newPassword,
+        keptTokenHash: request.session.tokenHash,
+      });
+      return reply.code(204).send();
+    },
+  );
 }

@@ -1,8 +1,9 @@
 // Bearer tokens. Only their hashes are stored.
 import {hash, randomBytes} from 'node:crypto';
+import {notifyBusiness} from '../sync/changeListener.js';
+import {MS_PER_DAY, MS_PER_HOUR} from './durations.js';
 
-const MS_PER_HOUR = 3_600_000;
-const IDLE_TIMEOUT_MS = 90 * 24 * MS_PER_HOUR;
+export const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
 
 const hashToken = token => hash('sha256', token);
 
@@ -25,7 +26,7 @@ export async function findSession({db, clock}, token) {
     .leftJoin('members', 'members.userId', 'users.id')
     .leftJoin('businesses', 'businesses.id', 'members.businessId')
     .where({tokenHash})
-    .where('lastUsedAt', '>', new Date(now - IDLE_TIMEOUT_MS))
+    .where('lastUsedAt', '>', new Date(now - SESSION_IDLE_TIMEOUT_MS))
     .first(
       'tokenHash',
       'sessions.userId',
@@ -33,6 +34,7 @@ export async function findSession({db, clock}, token) {
       'email',
       'language',
       'businessId',
+      {businessName: 'businesses.name'},
       'role',
       'salariesAccruedThrough',
     );
@@ -47,3 +49,15 @@ export async function findSession({db, clock}, token) {
 
 export const deleteSession = (db, tokenHash) =>
   db('sessions').where({tokenHash}).delete();
+
+/** Ends the user's sessions except `keptTokenHash`. Their waiting long polls wake and get a 401. */
+export async function revokeSessions(transaction, userId, keptTokenHash = '') {
+  await transaction('sessions')
+    .where({userId})
+    .whereNot({tokenHash: keptTokenHash})
+    .delete();
+  const member = await transaction('members').where({userId}).first();
+  if (member) {
+    await notifyBusiness(transaction, member.businessId);
+  }
+}

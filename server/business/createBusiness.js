@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {toDay, toMonth} from '@yolkasa/books/days';
-import {DomainError} from '@yolkasa/books/errors';
 import {createBusinessRecord} from '@yolkasa/books/records/business';
+import {lockUser} from '../accounts/users.js';
+import {insertMember} from '../members/members.js';
 import {appendToChangeLog} from '../records/changeLog.js';
 import {insertBusiness} from './businessRepository.js';
 
@@ -17,17 +18,14 @@ export function createBusiness({db, clock}, userId, fields) {
   const write = {type: 'business', id: record.id, record};
 
   return db.transaction(async transaction => {
+    await lockUser(transaction, {id: userId});
     await insertBusiness(transaction, record, toMonth(today));
-    const memberships = await transaction('members')
-      .insert(
-        {businessId: record.id, userId, role: 'owner', joinedAt: now},
-        'userId',
-      )
-      .onConflict('userId')
-      .ignore();
-    if (memberships.length === 0) {
-      throw new DomainError('alreadyMember');
-    }
+    await insertMember(transaction, {
+      businessId: record.id,
+      userId,
+      role: 'owner',
+      joinedAt: now,
+    });
     await appendToChangeLog(
       {db: transaction, businessId: record.id},
       {

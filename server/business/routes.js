@@ -1,6 +1,9 @@
+import {confirmPasswordSchema} from '@yolkasa/books/accounts';
 import {business} from '@yolkasa/books/records/business';
+import {confirmPassword} from '../accounts/credentials.js';
 import {addChangeRoute} from '../records/changeRoute.js';
 import {createBusiness} from './createBusiness.js';
+import {deleteBusiness} from './deleteBusiness.js';
 
 export async function registerBusinessRoutes(server) {
   server.post(
@@ -18,4 +21,17 @@ export async function registerBusinessRoutes(server) {
   );
 
   addChangeRoute(server, business, 'update');
+
+  server.delete(
+    '/business',
+    {
+      config: {permission: 'deleteBusiness'},
+      schema: {body: confirmPasswordSchema},
+    },
+    async (request, reply) => {
+      await confirmPassword(request);
+      await deleteBusiness(server.services, request.session.businessId);
+      return reply.code(204).send();
+    },
+  );
 }

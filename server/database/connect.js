@@ -2,6 +2,8 @@
 import knex from 'knex';
 import pg from 'pg';
 
+const CONNECTION_TIMEOUT_MS = 5000;
+
 const {builtins} = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
 
@@ -41,17 +43,35 @@ function camelizeResponse(response) {
     : response;
 }
 
+/** Connects once without Knex, whose pool would print a stack trace on failure. */
+export async function assertDatabaseReachable(connectionString) {
+  try {
+    const client = new pg.Client({
+      connectionString,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
+    await client.connect();
+    await client.end();
+  } catch (error) {
+    throw new Error(
+      `Cannot connect to DATABASE_URL: ${error.message || error.code}`,
+    );
+  }
+}
+
 export const connectDatabase = connectionString =>
   knex({
     client: 'pg',
     connection: {
       connectionString,
-      connectionTimeoutMillis: 5000,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       types: {
         getTypeParser: (oid, format) =>
           TYPE_PARSERS[oid] ?? pg.types.getTypeParser(oid, format),
       },
     },
+    // Keeps the bound values out of error messages, and so out of the log.
+    compileSqlOnError: false,
     pool: {min: 0, max: 10},
     wrapIdentifier: (name, wrap) => wrap(toSnakeCase(name)),
     postProcessResponse: camelizeResponse,

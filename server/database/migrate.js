@@ -2,12 +2,14 @@ import * as accounts from './migrations/001_accounts.js';
 import * as records from './migrations/002_records.js';
 import * as ledgerAndChangeLog from './migrations/003_ledger_and_change_log.js';
 import * as assistantTurns from './migrations/004_assistant_turns.js';
+import * as codesAndAttempts from './migrations/005_codes_and_attempts.js';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
   '002_records': records,
   '003_ledger_and_change_log': ledgerAndChangeLog,
   '004_assistant_turns': assistantTurns,
+  '005_codes_and_attempts': codesAndAttempts,
 };
 
 const MIGRATION_LOCK_ID = 624;

@@ -6,6 +6,9 @@ import Joi from 'joi';
 // The deepest valid body is {base: {costs: [{…}]}}. Deeper ones could overflow the stack when compared.
 const MAX_BODY_DEPTH = 8;
 
+// The largest valid body, an invoice of 500 lines, has about 2,500. Validation reports an error for each one.
+const MAX_BODY_VALUE_COUNT = 10_000;
+
 export const idParamsSchema = Joi.object({id: idField.required()});
 
 const exceedsDepth = (value, remainingDepth) =>
@@ -15,6 +18,14 @@ const exceedsDepth = (value, remainingDepth) =>
     Object.values(value).some(child =>
       exceedsDepth(child, remainingDepth - 1),
     ));
+
+const countValues = value =>
+  typeof value === 'object' && value !== null
+    ? Object.values(value).reduce(
+        (count, child) => count + countValues(child),
+        1,
+      )
+    : 1;
 
 export function addRequestValidation(server) {
   const parseJson = server.getDefaultJsonParser('error', 'error');
@@ -30,6 +41,9 @@ export function addRequestValidation(server) {
   server.addHook('preValidation', async request => {
     if (exceedsDepth(request.body, MAX_BODY_DEPTH)) {
       throw new DomainError('badRequest');
+    }
+    if (countValues(request.body) > MAX_BODY_VALUE_COUNT) {
+      throw new DomainError('payloadTooLarge');
     }
   });
 

@@ -46,13 +46,20 @@ export function createClient(send, token) {
   };
 }
 
-export async function signUpUser(send, email = createEmail()) {
-  const {token, user} = await createClient(send).create('/auth/sign-up', {
+async function authenticateUser(send, path, email) {
+  const {token, user} = await createClient(send).create(path, {
     email,
     password: PASSWORD,
   });
   return {...createClient(send, token), user};
 }
+
+export const signUpUser = (send, email = createEmail()) =>
+  authenticateUser(send, '/auth/sign-up', email);
+
+/** Returns a client with another session of an existing user. */
+export const signInUser = (send, email) =>
+  authenticateUser(send, '/auth/sign-in', email);
 
 export async function signUpOwner(send, businessFields) {
   const client = await signUpUser(send);
@@ -63,4 +70,18 @@ export async function signUpOwner(send, businessFields) {
       ...businessFields,
     }),
   };
+}
+
+/** Returns the code in the latest of `mails` that went to `email`, if any. */
+export const findMailedCode = (mails, email) =>
+  mails.findLast(mail => mail.to === email)?.text.match(/^\d{6}$/m)[0];
+
+/** Invites a new user into `owner`'s business and returns their client. Pass a testServer, or {send, readCode}. */
+export async function signUpStaff({send, readCode}, owner, email) {
+  const client = await signUpUser(send, email);
+  await owner.create('/invites', {email: client.user.email});
+  const {business} = await client.create('/invites/accept', {
+    code: await readCode(client.user.email),
+  });
+  return {...client, business};
 }

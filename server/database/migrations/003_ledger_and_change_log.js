@@ -43,6 +43,7 @@ export const up = db =>
       primary key (business_id, revision)
     );
     create index on change_log (business_id, record_id, revision);
+    create index on change_log using gin ((after -> 'lines') jsonb_path_ops) where type = 'invoices';
 
     -- The revision that last wrote each record. A deleted record keeps its row as a tombstone.
     create table record_revisions (

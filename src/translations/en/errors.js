@@ -11,6 +11,10 @@ export default {
   conflict: 'Someone else changed the same detail in the meantime.',
   emailInUse: 'This e-mail already has an account. Sign in instead.',
   alreadyMember: 'This account already belongs to a business.',
+  memberExists: 'This person is already a member.',
+  ownsBusiness: "The owner can't leave. Delete the business first.",
+  mailUnavailable:
+    "The e-mail couldn't be sent. Check the address, or try again later.",
   plateInUse: 'You already have a vehicle with the plate {{plate}}.',
   recordInUse:
     'It has entries or a balance. Archive it instead: its history stays, and it is hidden from pickers.',

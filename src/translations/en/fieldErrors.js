@@ -19,6 +19,14 @@ export default {
   notAllowed: "This can't be set here.",
   invalidCharacter: "The text has a character that can't be saved.",
   invalidEmail: 'Enter an address like name@example.com.',
+  wrongPassword: 'The password is wrong.',
+  wrongCodeLength: 'Enter the {{limit}} digits of the code.',
+  invalidCode:
+    'The code is wrong or no longer works. Check the latest e-mail, or ask for a new code.',
+  tooManyWrongPasswords:
+    'Too many wrong passwords. Try again in {{minutes}} min.',
+  tooManyCodes:
+    'An address can get {{limit}} codes a day. Try again in {{hours}} h.',
   invalidDate: "This isn't a valid date.",
   dateOutOfRange: 'The year must be between 2000 and 2099.',
   futureDate: "The date can't be in the future.",

@@ -12,6 +12,10 @@ export default {
   conflict: 'Bu arada başka biri aynı bilgiyi değiştirmiş.',
   emailInUse: 'Bu e-postayla bir hesap var. Giriş yapmayı deneyin.',
   alreadyMember: 'Bu hesap zaten bir işletmeye bağlı.',
+  memberExists: 'Bu kişi zaten üye.',
+  ownsBusiness: 'İşletme sahibi ayrılamaz. Önce işletmeyi silin.',
+  mailUnavailable:
+    'E-posta gönderilemedi. Adresi kontrol edin ya da sonra tekrar deneyin.',
   plateInUse: '{{plate}} plakalı bir aracınız zaten var.',
   recordInUse:
     'Hareketi ya da bakiyesi var. Bunun yerine arşivleyin: geçmişi kalır, seçim listelerinde görünmez.',

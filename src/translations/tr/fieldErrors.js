@@ -18,6 +18,14 @@ export default {
   notAllowed: 'Bu bilgi burada girilemez.',
   invalidCharacter: 'Metinde kaydedilemeyen bir karakter var.',
   invalidEmail: 'ad@ornek.com gibi bir adres girin.',
+  wrongPassword: 'Şifre hatalı.',
+  wrongCodeLength: '{{limit}} haneli kodu eksiksiz girin.',
+  invalidCode:
+    'Kod hatalı ya da artık geçerli değil. Son e-postaya bakın ya da yeni kod isteyin.',
+  tooManyWrongPasswords:
+    'Şifre çok kez hatalı girildi. {{minutes}} dakika sonra tekrar deneyin.',
+  tooManyCodes:
+    'Bir adrese günde en çok {{limit}} kod gönderilir. {{hours}} saat sonra tekrar deneyin.',
   invalidDate: 'Geçerli bir tarih değil.',
   dateOutOfRange: 'Yıl 2000 ile 2099 arasında olmalı.',
   futureDate: 'İleri bir tarih girilemez.',

@@ -50,3 +50,20 @@
   accent-color: #10375c;
   cursor: pointer;
 }
+.with-panel details + details {
+  margin-top: 8px;
+  padding-top: 8px;
+  border-top: 1px solid #e2e8f0;
+}
+.with-panel summary {
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+.with-panel .mail-text {
+  padding: 8px 10px;
+  border-radius: 8px;
+  background: #eef2f7;
+  color: #10375c;
+  font-size: 12px;
+  white-space: pre-wrap;
+}

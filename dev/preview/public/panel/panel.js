@@ -1,6 +1,7 @@
 import {createAssistantSection} from './assistantSection.js';
 import {createConnectionSection} from './connectionSection.js';
 import {createElement} from './elements.js';
+import {createInboxSection} from './inboxSection.js';
 import {createLoginsSection} from './loginsSection.js';
 
 const info = await (await fetch('/dev/info')).json();
@@ -16,6 +17,7 @@ root.append(
     createLoginsSection(),
     createConnectionSection(info),
     createAssistantSection(info),
+    ...(info.hasServer ? [createInboxSection()] : []),
   ),
 );
 document.getElementById('splash').remove();
