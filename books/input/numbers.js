@@ -9,6 +9,12 @@ const INVALID_GROUPING = {error: {code: 'invalidGrouping'}};
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 
+// A space or an apostrophe between digits groups thousands, so "12 34" is not 1234.
+const MISPLACED_SPACE_PATTERN = /\d[\s'’]+(?!\d{3}(\D|$))\d/;
+
+// A currency before or after the number, and the ".-" that stands for no kuruş.
+const CURRENCY_PATTERN = /^(₺|try|tl)|([.,]-)?\s*(₺|try|tl\.?|lira)?$/gi;
+
 /** Returns the index of the decimal separator in `text`, or its length when it has none. */
 function findDecimalIndex(text, ambiguousDecimalSeparators) {
   const index = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
@@ -25,7 +31,8 @@ function parseScaled(
   input,
   {units, decimals, ambiguousDecimalSeparators = []},
 ) {
-  const text = input.replace(units, '').replace(/\s/g, '');
+  const spacedText = input.trim().replace(units, '').trim();
+  const text = spacedText.replace(/[\s'’]/g, '');
   if (text === '') {
     return {value: null};
   }
@@ -38,7 +45,10 @@ function parseScaled(
   const decimalIndex = findDecimalIndex(text, ambiguousDecimalSeparators);
   const whole = text.slice(0, decimalIndex);
   const fraction = text.slice(decimalIndex + 1);
-  if (/\D/.test(whole) && !GROUPED_PATTERN.test(whole)) {
+  if (
+    MISPLACED_SPACE_PATTERN.test(spacedText) ||
+    (/\D/.test(whole) && !GROUPED_PATTERN.test(whole))
+  ) {
     return INVALID_GROUPING;
   }
   if (fraction.length > decimals) {
@@ -66,18 +76,23 @@ function parseDecimal(input, options) {
 
 /** Parses lira to kuruş. */
 export function parseMoney(input) {
-  const result = parseScaled(input, {units: /₺|try|tl\.?|lira/gi, decimals: 2});
+  const result = parseScaled(input, {units: CURRENCY_PATTERN, decimals: 2});
   return result.value > MAX_AMOUNT
     ? {error: {code: 'amountTooLarge', amount: MAX_AMOUNT}}
     : result;
 }
 
-export const parseTonnage = input =>
-  parseDecimal(input, {
-    units: /t(on(ne)?s?)?\s*$/i,
+export function parseTonnage(input) {
+  if (/kg\s*$/i.test(input)) {
+    const result = parseScaled(input, {units: /kg$/i, decimals: 0});
+    return result.value ? {value: result.value / 1000} : result;
+  }
+  return parseDecimal(input, {
+    units: /t(on(ne)?s?)?$/i,
     decimals: 3,
     ambiguousDecimalSeparators: ['.', ','],
   });
+}
 
 /** Returns the tonnes meant by a value that only makes sense as kilograms, or null. */
 export const convertKilogramsToTonnage = value =>

@@ -12,6 +12,13 @@ import SearchInput from './SearchInput';
 import {Column, Row} from './Stack';
 import Text from './Text';
 
+function getTitleVariant({length}) {
+  if (length > 32) {
+    return 'strong';
+  }
+  return length > 18 ? 'section' : 'title';
+}
+
 /** `search` comes from useSearch. Its field replaces `children` while open; `footer` always shows. */
 const ScreenHeader = ({
   title,
@@ -50,10 +57,10 @@ const ScreenHeader = ({
         {leading}
         <Column fill>
           <Text
-            variant={title.length > 16 ? 'section' : 'title'}
+            variant={getTitleVariant(title)}
             color="onHeader"
             role="heading"
-            numberOfLines={2}>
+            numberOfLines={3}>
             {title}
           </Text>
           {Boolean(subtitle) && (

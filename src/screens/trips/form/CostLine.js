@@ -20,6 +20,9 @@ import {getPayerLabel} from '../costLabels';
 import CostLineSheet from './CostLineSheet';
 import FuelLinkOptions from './FuelLinkOptions';
 
+// From ₺100,000 the amount needs the badge's room on a narrow phone.
+const LONG_AMOUNT = 10_000_000;
+
 const CostLine = ({
   line,
   path,
@@ -33,6 +36,7 @@ const CostLine = ({
   const {t} = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const kind = t(`costKinds.${line.kind}`);
+  const hasLongAmount = line.amount >= LONG_AMOUNT;
 
   function openSheet() {
     Keyboard.dismiss();
@@ -44,9 +48,9 @@ const CostLine = ({
       <Row align="flex-start">
         <Touchable
           aria-label={t('trips.costDetails', {kind})}
-          style={styles.summary}
+          style={[styles.summary, hasLongAmount && styles.narrowSummary]}
           onPress={openSheet}>
-          <IconBadge icon={CATEGORY_ICONS[line.kind]} />
+          {!hasLongAmount && <IconBadge icon={CATEGORY_ICONS[line.kind]} />}
           <Column fill>
             <Text variant="medium">
               {t(`trips.costKindsShort.${line.kind}`)}
@@ -100,12 +104,13 @@ const CostLine = ({
 
 const styles = StyleSheet.create({
   summary: {
-    flex: 1.1,
+    flex: 1,
     minHeight: sizes.input,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
+  narrowSummary: {flex: 0.45},
   remove: {marginLeft: -spacing.sm, marginRight: -spacing.md},
 });
 

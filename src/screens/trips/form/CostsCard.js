@@ -82,8 +82,8 @@ const CostsCard = ({costs, vehicleId, date, savedTrip, setValues}) => {
 };
 
 const styles = StyleSheet.create({
-  addButtons: {flexShrink: 1, rowGap: spacing.xs},
-  addButton: {gap: 2, paddingHorizontal: spacing.sm},
+  addButtons: {flexGrow: 1, flexShrink: 1, rowGap: spacing.xs},
+  addButton: {flexGrow: 1, gap: 2, paddingHorizontal: spacing.xs},
 });
 
 export default memo(CostsCard);

@@ -72,6 +72,7 @@ const RouteFields = ({origin, destination, setValues}) => {
             <Chip
               key={location}
               label={location}
+              isSelected={location === {origin, destination}[query.name]}
               onPress={() => applySuggestion(location)}
             />
           ))}
