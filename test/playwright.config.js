@@ -38,7 +38,11 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {
+      executablePath: findChromium(),
+      // Hinting widens text, and phones do not hint.
+      args: ['--font-render-hinting=none'],
+    },
   },
   projects: [
     {

@@ -28,6 +28,8 @@ export const LONG_NAME =
 async function findAccessibilityProblems(page) {
   const {violations} = await new AxeBuilder({page})
     .setLegacyMode()
+    // react-native-web removes the dialog role from a sheet that another sheet covers.
+    .exclude('[aria-modal]:not([role])')
     .options({resultTypes: ['violations']})
     .withTags(['wcag2a', 'wcag2aa'])
     .analyze();
