@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {Button, Sheet} from '~components';
+import useStableCallback from '~hooks/useStableCallback';
 import {useTheme} from '~theme';
 
 const DatePicker = ({title, value, minDay, maxDay, onSelect, onDismiss}) => {
@@ -13,6 +14,9 @@ const DatePicker = ({title, value, minDay, maxDay, onSelect, onDismiss}) => {
   const {colors, scheme} = useTheme();
   const [selectedDate, setSelectedDate] = useState(() => parseISO(value));
   const submitDate = date => onSelect(format(date, 'yyyy-MM-dd'));
+  // Android's dialog resets to `value` whenever one of its callbacks changes identity.
+  const confirmDialog = useStableCallback((event, date) => submitDate(date));
+  const dismissDialog = useStableCallback(onDismiss);
   const commonProps = {
     value: selectedDate,
     minimumDate: parseISO(minDay),
@@ -24,8 +28,8 @@ const DatePicker = ({title, value, minDay, maxDay, onSelect, onDismiss}) => {
       <DateTimePicker
         {...commonProps}
         firstDayOfWeek={1}
-        onValueChange={(event, date) => submitDate(date)}
-        onDismiss={onDismiss}
+        onValueChange={confirmDialog}
+        onDismiss={dismissDialog}
       />
     );
   }

@@ -9,7 +9,8 @@ export const sharing = {
       title,
       type: 'image/png',
       urls: images.map(image => image.dataUri),
-      filenames: images.map(image => image.fileName),
+      // The library adds no extension, and the receiving app needs one to recognise an image.
+      filenames: images.map(image => `${image.fileName}.png`),
       useInternalStorage: true,
       failOnCancel: false,
     }),
