@@ -2,6 +2,8 @@
 import {connectivity} from './connectivity';
 import DatePicker from './DatePicker';
 import {keychain} from './keychain';
+import {microphone} from './microphone';
+import {recorder} from './recorder';
 import {sharing} from './sharing';
 import {storage} from './storage';
 
@@ -9,6 +11,8 @@ export const device = {
   keychain,
   storage,
   connectivity,
+  microphone,
+  recorder,
   sharing,
   DatePicker,
   hideSplash: () => document.getElementById('splash')?.remove(),

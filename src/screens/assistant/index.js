@@ -1,1 +1,3 @@
-export default {};
+import AssistantScreen from './AssistantScreen';
+
+export default {Assistant: AssistantScreen};
