@@ -2,7 +2,10 @@ import Joi from 'joi';
 import {findRecords, getRecord} from '../changes/queries.js';
 import {addDays} from '../days.js';
 import {createFieldError, createStateError, DomainError} from '../errors.js';
-import {calculateInvoiceTotals} from '../figures/invoiceTotals.js';
+import {
+  calculateInvoiceTotals,
+  exceedsAmountLimit,
+} from '../figures/invoiceTotals.js';
 import {
   MAX_AMOUNT,
   MAX_INVOICE_LINES,
@@ -30,7 +33,7 @@ import {defineRecordType} from './defineRecordType.js';
 // Withholding code 624, road freight.
 export const DEFAULT_WITHHOLDING_NUM = 2;
 
-const invoiceLineSchema = Joi.object({
+export const invoiceLineSchema = Joi.object({
   description: longTextField.required(),
   qty: createDecimalField(3, MAX_QUANTITY).positive().required(),
   unitPrice: amountField.required(),
@@ -79,11 +82,11 @@ function* markTripsInvoiced(invoice) {
   return writes;
 }
 
-function assertTotalsInRange({net, vat}) {
-  if (net + vat > MAX_AMOUNT) {
+function assertTotalsInRange(totals) {
+  if (exceedsAmountLimit(totals)) {
     throw createFieldError('lines', 'amountTooLarge', {amount: MAX_AMOUNT});
   }
-  if (net === 0) {
+  if (totals.net === 0) {
     throw createFieldError('lines', 'notPositive');
   }
 }
@@ -93,6 +96,9 @@ export const getNextInvoiceNumber = (business, day) =>
   business.invoicePrefix +
   day.slice(0, 4) +
   String(getNextInvoiceSequence(business, day)).padStart(6, '0');
+
+export const getInvoiceDueDate = (customer, day) =>
+  addDays(day, customer.termDays);
 
 const copyPartyDetails = (name, {taxNo, taxOffice, address, phone}) => ({
   name,
@@ -142,7 +148,7 @@ export const invoices = defineRecordType({
       ...totals,
       vatRate,
       number: getNextInvoiceNumber(business, draft.date),
-      dueDate: addDays(draft.date, customer.termDays),
+      dueDate: getInvoiceDueDate(customer, draft.date),
       seller: {
         ...copyPartyDetails(business.name, business),
         iban: business.iban,
