@@ -1,7 +1,7 @@
 // The parts of a shared document: an A4-shaped page that is light and unscaled whatever the phone's settings.
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {fonts, spacing, useTheme} from '~theme';
+import {fonts, radii, spacing, useTheme} from '~theme';
 import {joinDetails} from '~translations/formatter';
 import BrandMark from '../BrandMark';
 import {Column, Row} from '../Stack';
@@ -56,6 +56,18 @@ export const DocumentParty = ({label, party}) => {
   );
 };
 
+const Stamp = ({label}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.stamp, {borderColor: colors.negative}]}>
+      <DocumentText size={72} weight="bold" color="negative">
+        {label}
+      </DocumentText>
+    </View>
+  );
+};
+
+/** `stamp` is a word printed across the page. */
 export const DocumentPage = ({
   issuer,
   title,
@@ -63,6 +75,7 @@ export const DocumentPage = ({
   pageIndex,
   pageCount,
   footnote,
+  stamp,
   children,
 }) => {
   const {t} = useTranslation();
@@ -93,6 +106,7 @@ export const DocumentPage = ({
           {t('documents.pageNumber', {page: pageIndex + 1, total: pageCount})}
         </DocumentText>
       </Row>
+      {stamp && <Stamp label={stamp} />}
     </View>
   );
 };
@@ -107,4 +121,14 @@ const styles = StyleSheet.create({
   letterhead: {paddingBottom: spacing.lg, borderBottomWidth: 2},
   body: {flexGrow: 1, gap: spacing.lg},
   footnote: {flex: 1},
+  stamp: {
+    position: 'absolute',
+    top: 240,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xxl,
+    borderWidth: 6,
+    borderRadius: radii.card,
+    opacity: 0.35,
+    transform: [{rotate: '-18deg'}],
+  },
 });

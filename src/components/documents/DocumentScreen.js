@@ -17,7 +17,7 @@ import Text from '../Text';
 import {PAGE_MIN_HEIGHT, PAGE_WIDTH} from './DocumentPage';
 
 // Every image is held in memory until the share sheet opens.
-const MAX_SHARED_PAGES = 30;
+export const MAX_SHARED_PAGES = 30;
 
 /** `name` titles the shared files. `renderPage(pageIndex)` returns a DocumentPage. `children` go above the preview. */
 const DocumentScreen = ({title, name, pageCount, renderPage, children}) => {

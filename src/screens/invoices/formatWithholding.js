@@ -1,0 +1,1 @@
+export const formatWithholding = numerator => `${numerator}/10`;
