@@ -17,7 +17,7 @@ export const ENGLISH_ANSWERS = {
     `${period}, you spent ${formatLira(total)} on fuel${plate ? ` for ${plate}` : ''}.`,
 
   collections: ({period, customer, total}) =>
-    `${period}, you collected ${formatLira(total)}${customer ? ` from ${customer} in total` : ''}.`,
+    `${period}, you collected ${formatLira(total)} from ${customer ?? 'all customers'}.`,
 
   net: ({period, income, expense, net}) =>
     `${period}, you made ${formatResult(net)}: income ${formatLira(income)}, expenses ${formatLira(expense)}.`,
@@ -38,6 +38,9 @@ export const ENGLISH_ANSWERS = {
       : `You owe ${formatLira(total)} right now. Largest: ${formatParties(largest)}.`,
 
   customerBalance({customer, balance, overdue}) {
+    if (!customer) {
+      return "I couldn't tell which customer you mean. Ask again with the full name.";
+    }
     if (balance === 0) {
       return `${customer} owes you nothing right now.`;
     }

@@ -66,7 +66,7 @@ const SUMMARIZERS = {
  *   net                                    {income, expense, net}
  *   cash                                   {balance}, and {cashIn, cashOut} if the payload has a period
  *   receivables, payables, driverBalance   {partyBalances: [{partyType, party, balance}]}
- *   customerBalance                        {balance, overdue}
+ *   customerBalance                        {balance, overdue}, or {} if the payload has no customerId
  *   vehicleProfit                          {vehicleProfits: [{vehicleId, freight, profit}]}
  */
 export function formatAnswer({

@@ -25,6 +25,9 @@ const sumEntries = (query, {customerId, vehicleId, range}) =>
   );
 
 async function fetchCustomerBalance(scope, {customerId, today}) {
+  if (!customerId) {
+    return {};
+  }
   const customer = await findRecord(scope, 'customers', customerId);
   const queryEntries = () =>
     queryPartyEntries(scope).where({

@@ -20,7 +20,7 @@ export const TURKISH_ANSWERS = {
   collections: ({period, customer, total}) =>
     customer
       ? `${period} ${customer} size ${formatLira(total)} ödedi.`
-      : `${period} ${formatLira(total)} tahsil ettiniz.`,
+      : `${period} tüm müşterilerden ${formatLira(total)} tahsil ettiniz.`,
 
   net: ({period, income, expense, net}) =>
     `${period} ${formatResult(net)} ettiniz: gelir ${formatLira(income)}, gider ${formatLira(expense)}.`,
@@ -41,6 +41,9 @@ export const TURKISH_ANSWERS = {
       : `Şu an toplam borcunuz ${formatLira(total)}. En yüksek: ${formatParties(largest)}.`,
 
   customerBalance({customer, balance, overdue}) {
+    if (!customer) {
+      return 'Hangi müşteriyi sorduğunuzu anlayamadım. Tam adıyla tekrar sorun.';
+    }
     if (balance === 0) {
       return `${customer} şu an size borçlu değil.`;
     }

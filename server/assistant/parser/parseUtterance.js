@@ -1,46 +1,48 @@
-// Reads the plainest forms of a trip, a collection and a report.
-import {calculateFreightPrice} from '@yolkasa/books/figures/tripProfit';
-import {PROVINCES} from '@yolkasa/books/provinces';
-import {foldText} from '@yolkasa/books/text';
+// The assistant's parser. It is pure and imports nothing from Node.
+// Each pass replaces the words that it recognizes with typed tokens; the intent is read from the result.
+import {applyCorrections} from './corrections.js';
+import {tagDates} from './dates/tagDates.js';
+import {readIntent} from './intents/readIntent.js';
+import {createGazetteer} from './locations/gazetteer.js';
+import {tagLocations} from './locations/tagLocations.js';
+import {tagMethods} from './methods.js';
+import {markRanges} from './numbers/amounts.js';
+import {markNumerals} from './numbers/numerals.js';
+import {assignRoles} from './numbers/roles.js';
+import {tagNumbers} from './numbers/tagNumbers.js';
+import {attachUnits} from './numbers/units.js';
+import {tagParties} from './parties/tagParties.js';
+import {tagVehicles} from './parties/tagVehicles.js';
+import {attachDetachedSuffixes} from './words/detachedSuffixes.js';
+import {detectLanguage} from './words/language.js';
+import {tokenize} from './words/tokenize.js';
 
-/** Returns {action, payload}. */
-export function parseUtterance({text, customers}) {
-  const folded = foldText(text);
-  const words = folded.split(/[^a-z]+/);
-  const [origin, destination] = words.flatMap(word =>
-    PROVINCES.filter(name => foldText(name) === word),
-  );
-  const trip = / (\d+) ton\D+(\d+)\D*$/.exec(folded);
-  if (destination && trip) {
-    const price = {tonnage: Number(trip[1]), ratePerTonne: trip[2] * 100};
-    return {
-      action: 'addTrip',
-      payload: {
-        origin,
-        destination,
-        ...price,
-        freightPrice: calculateFreightPrice(price),
-      },
-    };
-  }
-  const collection = / (\d+) lira (nakit aldim|(in )?cash from)/.exec(folded);
-  if (collection) {
-    const customer = customers.find(({title}) =>
-      words.includes(foldText(title).split(' ')[0]),
-    );
-    return {
-      action: 'collect',
-      payload: {
-        customerId: customer?.id,
-        amount: collection[1] * 100,
-        method: 'cash',
-      },
-    };
-  }
-  const metric =
-    (/gelir|income/.test(folded) && 'income') ||
-    (/kasada|much cash/.test(folded) && 'cash');
-  return metric
-    ? {action: 'report', payload: {metric}}
-    : {action: 'unknown', payload: {}};
+/**
+ * Returns {action, payload}. `customers`, `drivers` and `vehicles` are the business's records,
+ * and `locations` are the origins and destinations of its trips.
+ */
+export function parseUtterance({
+  text,
+  language: appLanguage,
+  today,
+  customers,
+  drivers,
+  vehicles,
+  locations = [],
+}) {
+  const gazetteer = createGazetteer(locations);
+  let tokens = tokenize(text);
+  const language = detectLanguage(tokens, appLanguage);
+  tokens = markNumerals(tokens, language);
+  // Plates and names come before numbers, because both can contain numerals.
+  tokens = tagVehicles(tokens, vehicles);
+  tokens = language === 'tr' ? attachDetachedSuffixes(tokens) : tokens;
+  tokens = tagParties(tokens, {customers, drivers, gazetteer});
+  tokens = attachUnits(tagNumbers(tokens, language));
+  tokens = tagDates(tokens, today);
+  tokens = assignRoles(tokens);
+  tokens = tagMethods(tokens);
+  tokens = tagLocations(tokens, {language, gazetteer});
+  tokens = markRanges(applyCorrections(tokens));
+  return readIntent(tokens, today);
 }
