@@ -17,6 +17,8 @@ export function diffFields(original, edited) {
   return {fields: pickValues(edited), base: pickValues(original)};
 }
 
+export const isEmptyEdit = ({fields}) => Object.keys(fields).length === 0;
+
 const listConflictingFields = (current, fields, base) =>
   Object.keys(fields).filter(
     name =>
@@ -100,5 +102,25 @@ export function mergeEdit({current, fields, base = {}, lineField}) {
       ...listConflictingFields(current, scalarFields, base),
       ...(hasConflict ? [lineField] : []),
     ],
+  };
+}
+
+/**
+ * Returns the two ways to settle a conflicting edit, each as {fields, base} against `current`.
+ * Both keep every change of either side that does not conflict.
+ */
+export function getConflictResolutions({current, fields, base, lineField}) {
+  const {fields: localFields} = mergeEdit({current, fields, base, lineField});
+  const currentValues = Object.fromEntries(
+    Object.keys(base).map(name => [name, current[name]]),
+  );
+  const {fields: remoteFields} = mergeEdit({
+    current: fields,
+    ...diffFields(base, currentValues),
+    lineField,
+  });
+  return {
+    local: diffFields(current, localFields),
+    remote: diffFields(current, {...fields, ...remoteFields}),
   };
 }

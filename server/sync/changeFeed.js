@@ -2,6 +2,7 @@
 import {DomainError} from '@yolkasa/books/errors';
 import {findBusiness} from '../business/businessRepository.js';
 import {findRecordsByIds} from '../records/recordRepository.js';
+import {findVersions} from './restoreDetection.js';
 
 const PAGE_SIZE = 1000;
 
@@ -32,6 +33,9 @@ async function parseCursor({db, businessId}, cursor) {
 }
 
 async function loadItems(scope, rows, today) {
+  if (rows.length === 0) {
+    return [];
+  }
   const recordsByKey = new Map();
   const liveRows = rows.filter(row => !row.isDeleted);
   for (const type of new Set(liveRows.map(row => row.type))) {
@@ -42,9 +46,14 @@ async function loadItems(scope, rows, today) {
         : await findRecordsByIds(scope, type, ids);
     records.forEach(record => recordsByKey.set(`${type}/${record.id}`, record));
   }
-  return rows.map(({type, id}) => ({
+  const versions = await findVersions(
+    scope,
+    rows.map(row => row.revision),
+  );
+  return rows.map(({type, id, revision}) => ({
     type,
     id,
+    version: versions.get(revision),
     record: recordsByKey.get(`${type}/${id}`) ?? null,
   }));
 }

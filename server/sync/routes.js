@@ -1,13 +1,25 @@
 import {toDay} from '@yolkasa/books/days';
+import {
+  MAX_VERSIONS_PER_LOOKUP,
+  VERSION_PATTERN,
+} from '@yolkasa/books/changes/versions';
 import Joi from 'joi';
 import {readSnapshot} from '../database/connect.js';
 import {authenticateRequest} from '../http/accessControl.js';
 import {readChanges} from './changeFeed.js';
 import {startChangeListener} from './changeListener.js';
+import {assertKeysKnown, listUnknownVersions} from './restoreDetection.js';
 
 const changesQuerySchema = Joi.object({
   after: Joi.string().empty(''),
   wait: Joi.number().min(0).max(25).default(0),
+});
+
+const versionsBodySchema = Joi.object({
+  versions: Joi.array()
+    .max(MAX_VERSIONS_PER_LOOKUP)
+    .items(Joi.string().pattern(VERSION_PATTERN))
+    .required(),
 });
 
 /** `promise` resolves at the business's next change, after `timeoutMs`, or when the client disconnects. */
@@ -36,10 +48,12 @@ export async function registerSyncRoutes(server) {
     async (request, reply) => {
       const {businessId} = request.session;
       const {after, wait} = request.query;
+      const sentKeys = request.headers['sent-keys']?.split(',') ?? [];
       const readPage = () =>
-        readSnapshot(db, businessId, scope =>
-          readChanges(scope, after, toDay(clock.now())),
-        );
+        readSnapshot(db, businessId, async scope => {
+          await assertKeysKnown(scope, sentKeys);
+          return readChanges(scope, after, toDay(clock.now()));
+        });
 
       // Watching starts before the first read, so a change between the read and the wait is not missed.
       const watch = watchBusiness(listener, {
@@ -65,5 +79,13 @@ export async function registerSyncRoutes(server) {
         watch.cancel();
       }
     },
+  );
+
+  server.post(
+    '/changes/unknown-versions',
+    {schema: {body: versionsBodySchema}},
+    async ({session: {businessId}, body}) => ({
+      versions: await listUnknownVersions({db, businessId}, body.versions),
+    }),
   );
 }

@@ -1,4 +1,5 @@
 // Drives the replica's sync with React Query: a long poll while in front, and the outbox whenever it has work.
+import {createSelector} from '@reduxjs/toolkit';
 import {
   QueryClient,
   QueryClientProvider,
@@ -8,8 +9,8 @@ import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import useDevice from '~hooks/useDevice';
 import useReplica, {useReplicaSelector} from '~hooks/useReplica';
-import {listUnblockedEntries} from '~redux/outboxSlice';
 import {syncStateChanged} from '~redux/syncSlice';
+import {findNextEntry} from '~services/changeDependencies';
 
 const LONG_POLL_SECONDS = 25;
 const RETRY_INTERVAL_MS = 3000;
@@ -29,8 +30,11 @@ const createQueryClient = () =>
   });
 
 const selectIsConnected = state => state.sync.isConnected;
-const selectHasPendingEntries = state =>
-  listUnblockedEntries(state.outbox).some(entry => entry.status === 'pending');
+const selectHasSaveFailed = state => state.sync.hasSaveFailed;
+const selectHasPendingEntries = createSelector(
+  state => state.outbox,
+  entries => findNextEntry(entries) !== undefined,
+);
 
 // Unmounting aborts the request, which a suspended app or a changed network would leave hanging.
 const ChangePoller = () => {
@@ -39,11 +43,10 @@ const ChangePoller = () => {
     ...REPEATING_QUERY_OPTIONS,
     queryKey: ['changes'],
     async queryFn({signal}) {
-      // After a failure the first pull does not wait, so that the recovery shows at once.
+      // Neither the first pull nor the one after a failure waits, so that the status is known at once.
+      const {isServerReachable, lastPulledAt} = store.getState().sync;
       await pullChanges({
-        waitSeconds: store.getState().sync.isServerReachable
-          ? LONG_POLL_SECONDS
-          : 0,
+        waitSeconds: isServerReachable && lastPulledAt ? LONG_POLL_SECONDS : 0,
         signal,
       });
       return null;
@@ -62,6 +65,17 @@ const OutboxPoller = () => {
   return null;
 };
 
+const SaveRetrier = () => {
+  const {saveState} = useReplica();
+  useQuery({
+    ...REPEATING_QUERY_OPTIONS,
+    refetchInterval: RETRY_INTERVAL_MS,
+    queryKey: ['save'],
+    queryFn: () => saveState(),
+  });
+  return null;
+};
+
 const SyncRunner = ({children}) => {
   const {connectivity} = useDevice();
   const {store} = useReplica();
@@ -69,6 +83,7 @@ const SyncRunner = ({children}) => {
   const [isInForeground, setIsInForeground] = useState(true);
   const isConnected = useReplicaSelector(selectIsConnected);
   const hasPendingEntries = useReplicaSelector(selectHasPendingEntries);
+  const hasSaveFailed = useReplicaSelector(selectHasSaveFailed);
 
   useEffect(
     () =>
@@ -89,6 +104,7 @@ const SyncRunner = ({children}) => {
     <QueryClientProvider client={queryClient}>
       {isConnected && isInForeground && <ChangePoller />}
       {isConnected && hasPendingEntries && <OutboxPoller />}
+      {hasSaveFailed && <SaveRetrier />}
       {children}
     </QueryClientProvider>
   );

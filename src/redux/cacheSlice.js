@@ -1,48 +1,51 @@
-// The records pulled from the server, in buckets so that one change rewrites little on disk.
+// The items pulled from the server, in buckets so that one change rewrites little on disk.
+// An item is {type, id, version, record}. A deleted record stays as a tombstone, whose `record` is null.
 import {createSlice, original} from '@reduxjs/toolkit';
 
 const REVISIONS_PER_BUCKET = 100;
 
-// createdRevision never changes, so a record stays in its bucket. The business has none.
-const getBucketKey = record =>
-  String(Math.floor((record.createdRevision ?? 0) / REVISIONS_PER_BUCKET));
+// `revision` is the last one that the cache holds completely; 0 until the first download ends.
+const initialState = {buckets: {}, cursor: null, revision: 0};
 
-function applyItems(currentBuckets, items) {
+const toBucketKey = revision =>
+  String(Math.floor(revision / REVISIONS_PER_BUCKET));
+
+function applyItems(currentBuckets, page) {
   const buckets = {...currentBuckets};
-  for (const item of items) {
+  for (const item of page.items) {
     const isSameRecord = other =>
       other.id === item.id && other.type === item.type;
+    // createdRevision never changes, so a record stays in its bucket. The business has none.
     const key = item.record
-      ? getBucketKey(item.record)
-      : Object.keys(buckets).find(name => buckets[name].some(isSameRecord));
-    if (key !== undefined) {
-      const otherItems = (buckets[key] ?? []).filter(
-        other => !isSameRecord(other),
-      );
-      buckets[key] = item.record ? [...otherItems, item] : otherItems;
-    }
+      ? toBucketKey(item.record.createdRevision ?? 0)
+      : (Object.keys(buckets).findLast(name =>
+          buckets[name].some(isSameRecord),
+        ) ?? toBucketKey(page.revision));
+    buckets[key] = [
+      ...(buckets[key] ?? []).filter(other => !isSameRecord(other)),
+      item,
+    ];
   }
   // Immer does not descend into a frozen object, which saves walking every record.
   return Object.freeze(buckets);
 }
 
+const applyPage = (state, page) => ({
+  buckets:
+    page.items.length > 0 ? applyItems(state.buckets, page) : state.buckets,
+  cursor: page.cursor,
+  revision: page.more ? state.revision : page.revision,
+});
+
 export const cacheSlice = createSlice({
   name: 'cache',
-  // `revision` is the last one that the cache holds completely; 0 until the first download ends.
-  initialState: {buckets: {}, cursor: null, revision: 0},
+  initialState,
   reducers: {
-    pagePulled(draft, {payload: page}) {
-      const state = original(draft);
-      return {
-        buckets:
-          page.items.length > 0
-            ? applyItems(state.buckets, page.items)
-            : state.buckets,
-        cursor: page.cursor,
-        revision: page.more ? state.revision : page.revision,
-      };
-    },
+    pagesPulled: (draft, {payload: pages}) =>
+      pages.reduce(applyPage, original(draft)),
+    cacheReplaced: (draft, {payload: pages}) =>
+      pages.reduce(applyPage, initialState),
   },
 });
 
-export const {pagePulled} = cacheSlice.actions;
+export const {pagesPulled, cacheReplaced} = cacheSlice.actions;

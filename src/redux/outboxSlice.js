@@ -1,33 +1,25 @@
 // Mirrors the outbox rows on disk. services/outbox.js writes the disk first and then dispatches.
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
 
-export const getRecordKey = ({type, id}) => `${type}/${id}`;
+function omitEntries(entries, ids) {
+  const omittedIds = new Set(ids);
+  return entries.filter(entry => !omittedIds.has(entry.id));
+}
 
 export const outboxSlice = createSlice({
   name: 'outbox',
-  // [{key, sequence, change, queuedAt, status: 'pending' | 'sent' | 'rejected', revision?, error?}]
+  // Entries in sending order. docs/sync.md lists their fields.
   initialState: [],
   reducers: {
-    entrySaved(entries, {payload: entry}) {
-      const index = entries.findIndex(
-        other => other.sequence === entry.sequence,
+    entriesSaved(draft, {payload: entries}) {
+      const ids = entries.map(entry => entry.id);
+      return [...omitEntries(original(draft), ids), ...entries].sort(
+        (first, second) => first.sequence - second.sequence,
       );
-      entries[index === -1 ? entries.length : index] = entry;
     },
-    entriesRemoved: (entries, {payload: sequences}) =>
-      entries.filter(entry => !sequences.includes(entry.sequence)),
+    entriesRemoved: (draft, {payload: ids}) =>
+      omitEntries(original(draft), ids),
   },
 });
 
-export const {entrySaved, entriesRemoved} = outboxSlice.actions;
-
-/** Leaves out the rejected entries and the later changes to their records, which wait with them. */
-export function listUnblockedEntries(entries) {
-  const blockedRecordKeys = new Set();
-  return entries.filter(({status, change}) => {
-    if (status === 'rejected') {
-      blockedRecordKeys.add(getRecordKey(change));
-    }
-    return !blockedRecordKeys.has(getRecordKey(change));
-  });
-}
+export const {entriesSaved, entriesRemoved} = outboxSlice.actions;

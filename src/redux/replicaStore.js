@@ -6,38 +6,33 @@ import {draftsSlice} from './draftsSlice';
 import {outboxSlice} from './outboxSlice';
 import {syncSlice} from './syncSlice';
 
-const STORAGE_VERSION = 1;
-
 // After a failed or slow read, redux-persist starts empty and overwrites the stored state.
 // The caller therefore reads first, and the engine's getItem only hands that result over.
-const persistSlice = (slice, {storedState, saveState}) =>
+const persistSlice = (slice, storedState, saveState) =>
   persistReducer(
     {
       key: slice.name,
-      version: STORAGE_VERSION,
       serialize: false,
       deserialize: false,
       timeout: 0,
       storage: {
         getItem: async () => storedState,
-        setItem: (key, state) => saveState(state),
+        // The value passed here is one object that redux-persist keeps mutating, so saveState reads the store.
+        setItem: () => saveState(),
       },
-      // The next save repeats whatever this one failed to write.
-      writeFailHandler: () => {},
     },
     slice.reducer,
   );
 
-/** `cache` and `drafts` are {storedState, saveState}. Resolves once the stored state is in the store. */
-export function createReplicaStore({cache, drafts, outboxEntries}) {
+/** Resolves once `storedState`, {cache, drafts}, is in the store. `saveState` is called after either changes. */
+export function createReplicaStore({storedState, saveState}) {
   const store = configureStore({
     reducer: {
-      cache: persistSlice(cacheSlice, cache),
-      drafts: persistSlice(draftsSlice, drafts),
+      cache: persistSlice(cacheSlice, storedState.cache, saveState),
+      drafts: persistSlice(draftsSlice, storedState.drafts, saveState),
       outbox: outboxSlice.reducer,
       sync: syncSlice.reducer,
     },
-    preloadedState: {outbox: outboxEntries},
     middleware: () => [],
     devTools: false,
   });

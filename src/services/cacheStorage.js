@@ -1,6 +1,11 @@
 // Stores the cache as small rows, writes only the buckets that changed, and writes the cursor last.
-import {createSerialQueue} from './serialQueue';
-import {listKeys, readRows} from './storageRows';
+import {
+  CACHE_BUCKET_FORMAT,
+  CACHE_CURSOR_FORMAT,
+  decodeRow,
+  encodeRow,
+} from './storageFormats';
+import {listKeys, readRows, removeKeys, writeRows} from './storageRows';
 
 const CACHE_PREFIX = 'cache:';
 const CURSOR_ROW = 'cursor';
@@ -8,24 +13,30 @@ const CURSOR_ROW = 'cursor';
 // Android cannot read back a row over 2 MB. A character takes up to 3 bytes.
 const MAX_ROW_LENGTH = 200_000;
 
-/** Serializes a bucket to as many JSON arrays as it takes to keep each one small. */
-function serializeBucket(items) {
-  const text = JSON.stringify(items);
+const countItems = buckets =>
+  Object.values(buckets).reduce((count, items) => count + items.length, 0);
+
+/** Encodes a bucket as many rows as it takes to keep each small. The API's body limit bounds a single item. */
+function encodeBucket(items) {
+  const text = encodeRow(CACHE_BUCKET_FORMAT, items);
   if (text.length <= MAX_ROW_LENGTH || items.length === 1) {
     return [text];
   }
   const middle = Math.ceil(items.length / 2);
   return [
-    ...serializeBucket(items.slice(0, middle)),
-    ...serializeBucket(items.slice(middle)),
+    ...encodeBucket(items.slice(0, middle)),
+    ...encodeBucket(items.slice(middle)),
   ];
 }
 
 export async function deleteCaches(storage) {
   const keys = await listKeys(storage, CACHE_PREFIX);
-  // Cursors go first: a cursor without its records would pass for a complete cache.
-  await storage.removeMany(keys.filter(key => key.endsWith(CURSOR_ROW)));
-  await storage.removeMany(keys);
+  const isCursorKey = key => key.endsWith(CURSOR_ROW);
+  // Cursors go first, so that an interrupted deletion is finished at the next start.
+  await removeKeys(storage, [
+    ...keys.filter(isCursorKey),
+    ...keys.filter(key => !isCursorKey(key)),
+  ]);
 }
 
 async function readCache(storage, prefix) {
@@ -37,63 +48,58 @@ async function readCache(storage, prefix) {
     await deleteCaches(storage);
     return {rowCounts};
   }
-  for (const {name, value} of rows.filter(row => row !== cursorRow)) {
-    const [bucketKey] = name.split('.');
-    buckets[bucketKey] = [...(buckets[bucketKey] ?? []), ...value];
-    rowCounts[bucketKey] = (rowCounts[bucketKey] ?? 0) + 1;
+  for (const {name, text} of rows.filter(row => row !== cursorRow)) {
+    const [bucketKey, index] = name.split('.');
+    const items = decodeRow(CACHE_BUCKET_FORMAT, text) ?? [];
+    buckets[bucketKey] = [...(buckets[bucketKey] ?? []), ...items];
+    rowCounts[bucketKey] = Math.max(
+      rowCounts[bucketKey] ?? 0,
+      Number(index) + 1,
+    );
+  }
+  const {cursor, revision, itemCount} =
+    decodeRow(CACHE_CURSOR_FORMAT, cursorRow.text) ?? {};
+  if (countItems(buckets) !== itemCount) {
+    throw new Error(
+      `The cache is corrupt: it has ${countItems(buckets)} readable items, but itemCount is ${itemCount}.`,
+    );
   }
   return {
     rowCounts,
-    storedState: {...cursorRow.value, buckets: Object.freeze(buckets)},
+    storedState: {cursor, revision, buckets: Object.freeze(buckets)},
   };
 }
 
-/** Rejects when the storage cannot be read, so that a failed read never looks like empty books. */
-export async function openCacheStorage(storage, businessId) {
+/** Rejects when the cache is unreadable or corrupt, so that part of the books never passes for all of them. */
+export async function openCacheStorage(storage, {businessId}) {
   const prefix = `${CACHE_PREFIX}${businessId}:`;
   const {storedState, rowCounts} = await readCache(storage, prefix);
-  const enqueue = createSerialQueue();
-  let savedState = storedState ?? {buckets: {}, cursor: null, revision: 0};
-  let isClosed = false;
+  let savedState = storedState ?? {buckets: {}, cursor: null};
 
-  function toRowEntries(bucketKey, items) {
-    const texts = serializeBucket(items);
+  function toBucketRows(bucketKey, items) {
+    const texts = encodeBucket(items);
     // Rows that a shrunken bucket no longer needs are emptied in the same atomic write.
     rowCounts[bucketKey] = Math.max(texts.length, rowCounts[bucketKey] ?? 0);
-    return Array.from({length: rowCounts[bucketKey]}, (_, index) => [
-      `${prefix}${bucketKey}.${index}`,
-      texts[index] ?? '[]',
-    ]);
+    return Array.from({length: rowCounts[bucketKey]}, (_, index) => ({
+      name: `${bucketKey}.${index}`,
+      text: texts[index] ?? encodeRow(CACHE_BUCKET_FORMAT, []),
+    }));
   }
 
-  async function writeState(state) {
-    const {buckets, ...cursorRow} = state;
-    if (
-      isClosed ||
-      (buckets === savedState.buckets && state.cursor === savedState.cursor)
-    ) {
+  async function saveState({buckets, cursor, revision}) {
+    if (buckets === savedState.buckets && cursor === savedState.cursor) {
       return;
     }
-    const changedKeys = Object.keys({...rowCounts, ...buckets}).filter(
-      key => buckets[key] !== savedState.buckets[key],
-    );
-    await storage.setMany(
-      Object.fromEntries(
-        changedKeys.flatMap(key => toRowEntries(key, buckets[key] ?? [])),
-      ),
-    );
-    await storage.setItem(prefix + CURSOR_ROW, JSON.stringify(cursorRow));
-    savedState = state;
+    const bucketRows = Object.keys({...rowCounts, ...buckets})
+      .filter(key => buckets[key] !== savedState.buckets[key])
+      .flatMap(key => toBucketRows(key, buckets[key] ?? []));
+    const cursorData = {cursor, revision, itemCount: countItems(buckets)};
+    await writeRows(storage, prefix, [
+      ...bucketRows,
+      {name: CURSOR_ROW, text: encodeRow(CACHE_CURSOR_FORMAT, cursorData)},
+    ]);
+    savedState = {buckets, cursor};
   }
 
-  return {
-    storedState,
-    saveState: state => enqueue(() => writeState(state)),
-    getSavedRevision: () => savedState.revision,
-    /** Resolves once no write is in progress; later saves are ignored. */
-    close() {
-      isClosed = true;
-      return enqueue(() => {});
-    },
-  };
+  return {storedState, saveState};
 }

@@ -1,56 +1,81 @@
 // The durable queue of this user's changes. Each entry is its own row, written before the store learns of it.
-import {entriesRemoved, entrySaved} from '~redux/outboxSlice';
-import {readRows, StorageError} from './storageRows';
+import {getDefinition} from '@yolkasa/books/records/index';
+import {entriesRemoved, entriesSaved} from '~redux/outboxSlice';
+import {createSerialQueue} from './serialQueue';
+import {decodeRow, encodeRow, OUTBOX_FORMAT} from './storageFormats';
+import {readRows, removeKeys, StorageError, writeRows} from './storageRows';
 
 const getPrefix = ({user, businessId}) => `outbox:${user.uid}:${businessId}:`;
 
-function throwStorageError(error) {
-  throw new StorageError(error);
-}
+const isEntry = data =>
+  Boolean(data?.record && getDefinition(data.change?.type));
 
-export async function readOutboxEntries(storage, session) {
-  const rows = await readRows(storage, getPrefix(session));
-  return rows
-    .map(row => row.value)
-    .sort((first, second) => first.sequence - second.sequence);
+/** Returns {entries, unreadableEntryIds}. One corrupt row does not hold up the others. */
+export async function readOutbox(storage, session) {
+  const rows = (await readRows(storage, getPrefix(session))).map(
+    ({name, text}) => ({name, data: decodeRow(OUTBOX_FORMAT, text)}),
+  );
+  return {
+    entries: rows.map(row => row.data).filter(isEntry),
+    unreadableEntryIds: rows
+      .filter(row => !isEntry(row.data))
+      .map(row => row.name),
+  };
 }
 
 export function createOutbox({storage, session, store}) {
-  const getRowKey = sequence => getPrefix(session) + sequence;
+  const prefix = getPrefix(session);
+  const enqueue = createSerialQueue();
   const listEntries = () => store.getState().outbox;
-  let lastSequence = listEntries().at(-1)?.sequence ?? 0;
+  let isClosed = false;
 
-  async function saveEntry(entry) {
-    await storage
-      .setItem(getRowKey(entry.sequence), JSON.stringify(entry))
-      .catch(throwStorageError);
-    store.dispatch(entrySaved(entry));
+  async function saveEntries(entries) {
+    const rows = entries.map(entry => ({
+      name: entry.id,
+      text: encodeRow(OUTBOX_FORMAT, entry),
+    }));
+    await writeRows(storage, prefix, rows);
+    store.dispatch(entriesSaved(entries));
   }
 
   async function removeEntries(entries) {
-    const sequences = entries.map(entry => entry.sequence);
-    if (sequences.length > 0) {
-      await storage
-        .removeMany(sequences.map(getRowKey))
-        .catch(throwStorageError);
-      store.dispatch(entriesRemoved(sequences));
+    const ids = entries.map(entry => entry.id);
+    await removeKeys(
+      storage,
+      ids.map(id => prefix + id),
+    );
+    store.dispatch(entriesRemoved(ids));
+  }
+
+  async function applyUpdate({saved = [], removed = []}) {
+    try {
+      // A late response must not overwrite the rows of the replica that was opened next.
+      if (isClosed) {
+        throw new Error('The outbox is closed.');
+      }
+      if (saved.length > 0) {
+        await saveEntries(saved);
+      }
+      if (removed.length > 0) {
+        await removeEntries(removed);
+      }
+    } catch (error) {
+      throw new StorageError(error);
     }
   }
 
   return {
     listEntries,
-    saveEntry,
-    removeEntries,
-    addEntry(entry) {
-      lastSequence += 1;
-      return saveEntry({...entry, sequence: lastSequence, status: 'pending'});
-    },
-    /** A sent change is kept until the cache on disk contains its result. */
-    removeConfirmedEntries: savedRevision =>
-      removeEntries(
-        listEntries().filter(
-          entry => entry.status === 'sent' && entry.revision <= savedRevision,
-        ),
-      ),
+    /**
+     * `getUpdate(entries)` returns {saved, removed}. Updates run one at a time, each on the result of the last.
+     * Saving precedes removing, so a crash in between loses nothing.
+     */
+    updateEntries: getUpdate =>
+      enqueue(() => applyUpdate(getUpdate(listEntries()))),
+    /** Resolves once the updates already requested are on disk. */
+    close: () =>
+      enqueue(() => {
+        isClosed = true;
+      }),
   };
 }

@@ -1,7 +1,6 @@
 // Sends the outbox one change at a time, in order.
 import {toRequest} from '@yolkasa/books/changes/requests';
-import {listUnblockedEntries} from '~redux/outboxSlice';
-import {createSerialQueue} from './serialQueue';
+import {findNextEntry} from './changeDependencies';
 
 const RETRY_DELAYS_MS = [400, 1200];
 
@@ -28,36 +27,28 @@ export async function sendChange({request, clock}, change, key) {
   return send();
 }
 
-/** Returns `sendOutbox`, which resolves when nothing is left to send and rejects when a change stays queued. */
-export function createOutboxSender({outbox, request, clock}) {
-  const enqueue = createSerialQueue();
-  const findNextEntry = () =>
-    listUnblockedEntries(outbox.listEntries()).find(
-      entry => entry.status === 'pending',
-    );
-
-  async function sendEntry(entry) {
-    try {
-      const {revision} = await sendChange(
-        {request, clock},
-        entry.change,
-        entry.key,
-      );
-      return {...entry, status: 'sent', revision};
-    } catch (error) {
-      if (!isRejection(error)) {
-        throw error;
-      }
-      const {code, fields, current} = error;
-      return {...entry, status: 'rejected', error: {code, fields, current}};
+/** Returns the fields of the entry that record the server's response. */
+async function sendEntry(services, {change, key}) {
+  try {
+    const {revision} = await sendChange(services, change, key);
+    return {status: 'sent', revision};
+  } catch (error) {
+    if (!isRejection(error)) {
+      throw error;
     }
+    const {code, fields, current} = error;
+    // Another phone deleted the record first, which is the outcome that this user asked for.
+    return change.action === 'delete' && code === 'notFound'
+      ? {status: 'sent', revision: null}
+      : {status: 'rejected', error: {code, fields, current}};
   }
+}
 
-  async function sendPendingEntries() {
-    for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
-      await outbox.saveEntry(await sendEntry(entry));
-    }
+/** Resolves when nothing is left to send and rejects when a change stays queued. Calls must not overlap. */
+export async function sendPendingEntries({outbox, request, clock}) {
+  const findNext = () => findNextEntry(outbox.listEntries());
+  for (let entry = findNext(); entry; entry = findNext()) {
+    const outcome = await sendEntry({request, clock}, entry);
+    await outbox.updateEntries(() => ({saved: [{...entry, ...outcome}]}));
   }
-
-  return () => enqueue(sendPendingEntries);
 }

@@ -3,11 +3,13 @@ import {toDay} from '@yolkasa/books/days';
 import {DomainError} from '@yolkasa/books/errors';
 import {createBooks} from '@yolkasa/books/store/createBooks';
 import {evaluateChange} from '@yolkasa/books/store/evaluateChange';
-import {getRecordKey, listUnblockedEntries} from '~redux/outboxSlice';
+import {getRecordKey} from './changeDependencies';
 
 const listUnconfirmedEntries = ({outbox, cache}) =>
-  listUnblockedEntries(outbox).filter(
-    entry => entry.status === 'pending' || entry.revision > cache.revision,
+  outbox.filter(({status, revision}) =>
+    status === 'sent'
+      ? revision === null || revision > cache.revision
+      : status === 'pending',
   );
 
 function diffBucket(previousItems = [], items = []) {
@@ -83,7 +85,12 @@ export function createProjection({store, session, createId}) {
   }
 
   function publishSnapshot() {
-    const pendingKeys = new Set(undoWrites.map(getRecordKey));
+    // A change that no longer applies wrote nothing, but its record is still not synced.
+    const pendingKeys = new Set(
+      [...undoWrites, ...appliedEntries.map(entry => entry.change)].map(
+        getRecordKey,
+      ),
+    );
     snapshot = {
       ...books,
       isPending: (type, id) => pendingKeys.has(getRecordKey({type, id})),
@@ -132,6 +139,13 @@ export function createProjection({store, session, createId}) {
   return {
     /** The books. The object's identity changes with their content, so it can be a hook dependency. */
     getSnapshot: () => snapshot,
+    /** The record as the server last reported it, without this phone's unconfirmed changes. */
+    getConfirmedRecord({type, id}) {
+      const undoWrite = undoWrites.find(
+        write => write.id === id && write.type === type,
+      );
+      return (undoWrite ? undoWrite.record : books.get(type, id)) ?? null;
+    },
     getLatestEnteredAt: () => latestEnteredAt,
     evaluateEntry,
     subscribe(listener) {

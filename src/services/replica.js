@@ -1,14 +1,14 @@
 // One signed-in user's local copy of one business: its store, books, outbox and sync. It has no React dependency.
-import {resolveChange} from '@yolkasa/books/changes/resolveChange';
 import {v4 as createUuid} from 'uuid';
-import {createReplicaStore} from '~redux/replicaStore';
+import {syncStateChanged} from '~redux/syncSlice';
 import {createNetworkError} from './apiClient';
-import {openCacheStorage} from './cacheStorage';
 import {createChangePuller} from './changePuller';
-import {openDraftStorage} from './draftStorage';
-import {createOutbox, readOutboxEntries} from './outbox';
-import {createOutboxSender, sendChange} from './outboxSender';
-import {createProjection} from './projection';
+import {createChangeQueue} from './changeQueue';
+import {openLocalState} from './openLocalState';
+import {sendChange, sendPendingEntries} from './outboxSender';
+import {createRejections} from './rejections';
+import {findRemedy} from './remedies';
+import {createRestoreRecovery} from './restoreRecovery';
 import {createSerialQueue} from './serialQueue';
 
 const systemClock = {
@@ -24,19 +24,25 @@ export async function openReplica({
   clock = systemClock,
   createId = createUuid,
 }) {
-  const outboxEntries = await readOutboxEntries(storage, session);
-  const draftStorage = await openDraftStorage(storage, session);
-  const cacheStorage = await openCacheStorage(storage, session.businessId);
-  const {store, persistor} = await createReplicaStore({
-    cache: {storedState: cacheStorage.storedState, saveState: saveCache},
-    drafts: draftStorage,
-    outboxEntries,
+  const localState = await openLocalState({storage, session, createId});
+  const {store, outbox, projection, saveState} = localState;
+  const services = {
+    store,
+    outbox,
+    projection,
+    saveState,
+    request,
+    clock,
+    createId,
+  };
+  const {prepareEntry, submitChange, findChangeError} =
+    createChangeQueue(services);
+  const enqueueSending = createSerialQueue();
+  const recoverFromRestore = createRestoreRecovery(services);
+  const pullChanges = createChangePuller({
+    ...services,
+    recoverFromRestore: () => enqueueSending(recoverFromRestore),
   });
-  const outbox = createOutbox({storage, session, store});
-  const projection = createProjection({store, session, createId});
-  const pullChanges = createChangePuller({store, request});
-  const sendPendingEntries = createOutboxSender({outbox, request, clock});
-  const enqueueSubmission = createSerialQueue();
   let isClosed = false;
 
   function assertConnected() {
@@ -52,76 +58,43 @@ export async function openReplica({
     return sendRequest(options);
   }
 
-  async function saveCache(state) {
-    await cacheStorage.saveState(state);
-    await outbox.removeConfirmedEntries(cacheStorage.getSavedRevision());
-  }
-
+  /** Resolves when nothing is left to send and rejects when a change stays queued. */
   async function sendOutbox() {
     assertConnected();
-    await sendPendingEntries();
-    await outbox.removeConfirmedEntries(cacheStorage.getSavedRevision());
-  }
-
-  // Later than every known row, so that a slow clock cannot sort a new row before older ones.
-  const createEnteredAt = () =>
-    new Date(
-      Math.max(clock.now(), Date.parse(projection.getLatestEnteredAt()) + 1),
-    ).toISOString();
-
-  async function queueChange(input) {
-    const change =
-      input.action === 'create'
-        ? {...input, id: input.id ?? createId(), enteredAt: createEnteredAt()}
-        : input;
-    const queuedAt = new Date(clock.now()).toISOString();
-    const previous = projection.getSnapshot().get(change.type, change.id);
-    const {record, writes} = projection.evaluateEntry({change, queuedAt});
-    if (writes.length > 0) {
-      await outbox.addEntry({
-        key: createId(),
-        change: resolveChange(change, previous, record),
-        queuedAt,
-      });
+    try {
+      await enqueueSending(() => sendPendingEntries(services));
+      store.dispatch(syncStateChanged({hasSendFailed: false}));
+    } catch (error) {
+      store.dispatch(syncStateChanged({hasSendFailed: true}));
+      throw error;
     }
-    return record;
   }
 
   return {
     store,
     outbox,
     projection,
+    rejections: createRejections({...services, prepareEntry}),
+    submitChange,
+    findChangeError,
+    findRemedy: entry => findRemedy(entry, {projection, findChangeError}),
     pullChanges,
     sendOutbox,
-
-    /** Checks `change` against the books and resolves with the record once the change is on disk. */
-    submitChange: change => enqueueSubmission(() => queueChange(change)),
-
-    /** Returns the error that submitting `change` would throw, or null. */
-    findChangeError(change) {
-      try {
-        projection.evaluateEntry({
-          change,
-          queuedAt: new Date(clock.now()).toISOString(),
-        });
-        return null;
-      } catch (error) {
-        return error;
-      }
-    },
+    saveState,
 
     /** Sends a change that needs the server's answer, after the outbox. Repeat `key` when trying again. */
     async sendOnlineChange(change, key = createId()) {
       await sendOutbox();
-      const {data} = await sendChange({request, clock}, change, key);
+      // The draft that holds `key` reaches the disk first, so that a retry after a crash repeats the key.
+      await saveState();
+      const {data} = await sendChange(services, change, key);
       await pullChanges();
       return data;
     },
 
-    close() {
+    async close() {
       isClosed = true;
-      persistor.pause();
-      return cacheStorage.close();
+      await localState.close();
     },
   };
 }

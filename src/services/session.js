@@ -1,4 +1,5 @@
 // Thunks that start and end the session. The keychain holds it, so the app starts without a connection.
+import isEqual from 'fast-deep-equal';
 import {sessionChanged, sessionExpired} from '~redux/sessionSlice';
 
 export const restoreSession =
@@ -13,7 +14,10 @@ const saveSession =
   session =>
   async (dispatch, getState, {device}) => {
     await device.keychain.writeSecret(JSON.stringify(session));
-    dispatch(sessionChanged(session));
+    // A new session object reopens the replica, which resets the navigation.
+    if (!isEqual(session, getState().session.current)) {
+      dispatch(sessionChanged(session));
+    }
   };
 
 /** Starts or refreshes the session of `token` with the user's current membership. */
