@@ -1,7 +1,10 @@
 // The HTTP contract. Every test runs against the real server and against the in-memory fake.
 // The suites share this file so that the server starts once. Select one with, for example, `-t "fake paging"`.
 import {setUpTestServer} from '../support/testServer.js';
+import {setUpFakeBackend} from './fakeBackend.js';
 import {defineAccessTests} from './suites/access.js';
+import {defineAccountTests} from './suites/accounts.js';
+import {defineAssistantTests} from './suites/assistant.js';
 import {defineChangeFeedTests} from './suites/changeFeed.js';
 import {defineChequeTests} from './suites/cheques.js';
 import {defineCostLineTests} from './suites/costLines.js';
@@ -12,19 +15,24 @@ import {defineEditTests} from './suites/edits.js';
 import {defineFieldTests} from './suites/fields.js';
 import {defineFigureTests} from './suites/figures.js';
 import {defineFuelTests} from './suites/fuel.js';
+import {defineHistoryTests} from './suites/history.js';
 import {defineIdempotencyTests} from './suites/idempotency.js';
 import {defineInvoiceTests} from './suites/invoices.js';
 import {defineLimitTests} from './suites/limits.js';
+import {defineMemberTests} from './suites/members.js';
 import {definePagingTests} from './suites/paging.js';
+import {defineParityTests} from './suites/parity.js';
 import {definePostingTests} from './suites/postings.js';
 import {defineRecordTests} from './suites/records.js';
 import {defineSalaryTests} from './suites/salaries.js';
 import {defineTripTests} from './suites/trips.js';
 
-const BACKENDS = {server: setUpTestServer};
+const BACKENDS = {server: setUpTestServer(), fake: setUpFakeBackend()};
 
 const SUITES = {
   access: defineAccessTests,
+  accounts: defineAccountTests,
+  members: defineMemberTests,
   records: defineRecordTests,
   fields: defineFieldTests,
   limits: defineLimitTests,
@@ -43,12 +51,16 @@ const SUITES = {
   salaries: defineSalaryTests,
   figures: defineFigureTests,
   'change feed': defineChangeFeedTests,
+  history: defineHistoryTests,
+  assistant: defineAssistantTests,
 };
 
-describe.each(Object.keys(BACKENDS))('%s', backendName => {
-  const backend = BACKENDS[backendName]();
-
-  describe.each(Object.keys(SUITES))('%s', suiteName => {
-    SUITES[suiteName](backend);
+describe.each(Object.entries(BACKENDS))('%s', (backendName, backend) => {
+  describe.each(Object.entries(SUITES))('%s', (suiteName, defineTests) => {
+    defineTests(backend);
   });
+});
+
+describe('the server and the fake', () => {
+  defineParityTests(BACKENDS);
 });

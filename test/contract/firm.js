@@ -100,6 +100,16 @@ export function setUpFirm({send}) {
   return firm;
 }
 
+/** As setUpFirm, with one firm for all the tests. For tests that depend on no total and on no list. */
+export function setUpSharedFirm({send, setTime}) {
+  const firm = {};
+  beforeAll(async () => {
+    setTime(`${TODAY}T00:00:00Z`);
+    Object.assign(firm, await createFirm(send));
+  });
+  return firm;
+}
+
 export const listIds = records => records.map(record => record.id);
 
 export const expectRefusal = (response, status, code) =>

@@ -5,6 +5,7 @@ import {
   expectRefusal,
   listIds,
   setUpFirm,
+  setUpSharedFirm,
   ZERO_TOTALS,
 } from '../firm.js';
 
@@ -62,9 +63,9 @@ export function defineAccessTests(backend) {
     expect(headers['yolkasa-api']).toBe('1');
   });
 
-  describe('between two businesses', () => {
-    const firm = setUpFirm(backend);
-    const otherFirm = setUpFirm(backend);
+  describe("naming another business's record", () => {
+    const firm = setUpSharedFirm(backend);
+    const otherFirm = setUpSharedFirm(backend);
 
     test.each([
       ['get', ''],
@@ -124,6 +125,11 @@ export function defineAccessTests(backend) {
       });
       expectFieldError(response, 'costs.0.fuelEntryId', 'unknownReference');
     });
+  });
+
+  describe('beside another business', () => {
+    const firm = setUpFirm(backend);
+    const otherFirm = setUpFirm(backend);
 
     test("a list omits the other's records", async () => {
       expect(await firm.listRecords('customers')).toEqual([firm.customer]);

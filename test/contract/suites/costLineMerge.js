@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {expectFieldError, expectRefusal, setUpFirm} from '../firm.js';
+import {expectFieldError, expectRefusal, setUpSharedFirm} from '../firm.js';
 
 const listAmounts = response => response.body.costs.map(line => line.amount);
 
 export function defineCostLineMergeTests(backend) {
-  const firm = setUpFirm(backend);
+  const firm = setUpSharedFirm(backend);
   let trip;
   let tollLine;
   let otherLine;

@@ -1,4 +1,4 @@
-import {expectFieldError, expectRefusal, setUpFirm} from '../firm.js';
+import {expectFieldError, expectRefusal, setUpSharedFirm} from '../firm.js';
 
 const ID = '00000000-0000-4000-8000-000000000000';
 const SERVER_OWNED_FIELDS = [
@@ -13,9 +13,13 @@ const SERVER_OWNED_FIELDS = [
 ];
 
 export function defineEditTests(backend) {
-  const firm = setUpFirm(backend);
-  const editCustomer = body =>
-    firm.patch(`/customers/${firm.customer.id}`, body);
+  const firm = setUpSharedFirm(backend);
+  let customer;
+  const editCustomer = body => firm.patch(`/customers/${customer.id}`, body);
+
+  beforeEach(async () => {
+    customer = await firm.createRecord('customers');
+  });
 
   test('edits of different fields both apply', async () => {
     await editCustomer({phone: '0232', base: {phone: null}});
@@ -68,7 +72,7 @@ export function defineEditTests(backend) {
 
   test('a stale `base` of a field that is not edited is ignored', async () => {
     await editCustomer({termDays: 45});
-    const {body} = await editCustomer({phone: '0232', base: firm.customer});
+    const {body} = await editCustomer({phone: '0232', base: customer});
     expect(body).toMatchObject({phone: '0232', termDays: 45});
   });
 
@@ -93,7 +97,7 @@ export function defineEditTests(backend) {
     ['customers', 'phone', '0232', null],
     ['customers', 'termDays', 60, 30],
     ['customers', 'openingBalance', 100, 0],
-    ['vehicles', 'inspectionDue', '2028-01-01', null],
+    ['fuel', 'time', '07:30', null],
     ['trips', 'tonnage', 24, null],
     ['trips', 'costs', [{kind: 'toll', amount: 100}], []],
   ])('null clears %s.%s', async (type, field, value, expected) => {

@@ -1,4 +1,4 @@
-import {expectFieldError, expectRefusal, setUpFirm} from '../firm.js';
+import {expectFieldError, expectRefusal, setUpSharedFirm} from '../firm.js';
 
 const REQUIRED_FIELDS_BY_TYPE = {
   vehicles: ['plate', 'type', 'startOdometer'],
@@ -45,7 +45,7 @@ const INVALID_VALUES = [
 ];
 
 export function defineFieldTests(backend) {
-  const firm = setUpFirm(backend);
+  const firm = setUpSharedFirm(backend);
 
   test.each(Object.keys(REQUIRED_FIELDS_BY_TYPE))(
     'an empty create of /%s names each required field',
@@ -84,7 +84,7 @@ export function defineFieldTests(backend) {
 
   test.each([
     ['34abc123', '34 ABC 123'],
-    [' 34-abc-123 ', '34 ABC 123'],
+    [' 16-k-4321 ', '16 K 4321'],
     ['b-mw 1234', 'B-MW 1234'],
   ])('the plate %j is stored as %j', async (plate, expected) => {
     expect((await firm.createRecord('vehicles', {plate})).plate).toBe(expected);

@@ -173,4 +173,37 @@ export function defineFigureTests(backend) {
       });
     });
   });
+
+  describe('a report', () => {
+    test('lists every period oldest first, and each vehicle', async () => {
+      await firm.createCompletedTrip({costs: [{kind: 'toll', amount: 20_000}]});
+      await firm.createRecord('fuel', {date: '2027-03-31', amount: 300_000});
+      expect(
+        await firm.read('/reports?group=month&from=2027-03-01&to=2027-05-31'),
+      ).toEqual({
+        periods: [
+          {start: '2027-03-01', income: 0, expense: 300_000},
+          {start: '2027-04-01', income: 0, expense: 0},
+          {start: '2027-05-01', income: 1_000_000, expense: 170_000},
+        ],
+        vehicles: [
+          {
+            vehicleId: firm.vehicle.id,
+            freight: 1_000_000,
+            tripCosts: 20_000,
+            fuel: 300_000,
+            profit: 680_000,
+          },
+        ],
+      });
+    });
+
+    test('rejects more than 400 periods', async () => {
+      expectFieldError(
+        await firm.get('/reports?group=day&from=2026-01-01&to=2027-02-05'),
+        'to',
+        'tooManyItems',
+      );
+    });
+  });
 }
