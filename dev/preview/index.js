@@ -1,5 +1,10 @@
 // The preview's entry point against the real server.
+import axios from 'axios';
 import {createApiClient} from '~services/apiClient';
+import {withSwitches} from '../fake/adapters';
+import {readConnectionSwitches} from './public/connectionSwitches';
 import {renderApp} from './renderApp';
 
-renderApp(createApiClient({}));
+const adapter = withSwitches(axios.getAdapter('xhr'), readConnectionSwitches);
+
+renderApp(createApiClient({adapter}));
