@@ -60,7 +60,7 @@ const Stamp = ({label}) => {
   const {colors} = useTheme();
   return (
     <View style={[styles.stamp, {borderColor: colors.negative}]}>
-      <DocumentText size={72} weight="bold" color="negative">
+      <DocumentText size={56} weight="bold" color="negative">
         {label}
       </DocumentText>
     </View>
@@ -123,12 +123,12 @@ const styles = StyleSheet.create({
   footnote: {flex: 1},
   stamp: {
     position: 'absolute',
-    top: 240,
+    top: '58%',
     alignSelf: 'center',
     paddingHorizontal: spacing.xxl,
-    borderWidth: 6,
+    borderWidth: 4,
     borderRadius: radii.card,
-    opacity: 0.35,
+    opacity: 0.65,
     transform: [{rotate: '-18deg'}],
   },
 });

@@ -24,37 +24,36 @@ const InvoiceCard = ({invoice, state, outstanding}) => {
       onPress={() => openRecord('invoices', invoice.id)}>
       <Card gap="sm">
         <Column>
-          <Row>
-            <Column fill>
-              <Text variant="section" numberOfLines={2}>
-                {invoice.buyer.name}
-              </Text>
-            </Column>
-            <InvoiceStatePill state={state} />
-          </Row>
+          <Text variant="section" numberOfLines={2}>
+            {invoice.buyer.name}
+          </Text>
           <Text variant="caption" color="muted">
             {joinDetails(invoice.number, format.day(invoice.date))}
           </Text>
         </Column>
         <Divider />
         <Row wrap justify="space-between">
-          <Money
-            amount={invoice.payable}
-            color={state === 'void' ? 'muted' : 'text'}
-          />
-          {outstanding > 0 && (
-            <Text variant="caption" color={isOverdue ? 'negative' : 'muted'}>
-              {joinDetails(
-                outstanding < invoice.payable &&
-                  t('invoices.remaining', {amount: format.money(outstanding)}),
-                isOverdue
+          <Column>
+            <Money
+              amount={invoice.payable}
+              color={state === 'void' ? 'muted' : 'text'}
+            />
+            {outstanding > 0 && outstanding < invoice.payable && (
+              <Text variant="caption" color="muted">
+                {t('invoices.remaining', {amount: format.money(outstanding)})}
+              </Text>
+            )}
+            {outstanding > 0 && (
+              <Text variant="caption" color={isOverdue ? 'negative' : 'muted'}>
+                {isOverdue
                   ? t('common.daysOverdue', {
                       count: countDaysBetween(invoice.dueDate, today),
                     })
-                  : t('common.dueOn', {date: format.day(invoice.dueDate)}),
-              )}
-            </Text>
-          )}
+                  : t('common.dueOn', {date: format.day(invoice.dueDate)})}
+              </Text>
+            )}
+          </Column>
+          <InvoiceStatePill state={state} />
         </Row>
       </Card>
     </Touchable>

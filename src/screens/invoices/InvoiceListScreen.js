@@ -105,27 +105,27 @@ const InvoiceListScreen = ({navigation}) => {
         title={t('navigation.Invoices')}
         subtitle={t('invoices.count', {count: rows.length})}
         search={search}
-        actions={
-          <IconButton
-            icon={SlidersHorizontal}
-            label={t('common.filter')}
-            onPress={() => setIsFilterOpen(true)}
-          />
-        }
         addLabel={t('invoices.new')}
         onAdd={openForm}
         footer={
           hasInvoices && (
-            <Row wrap gap="xxl">
-              <HeaderStat
-                label={t('invoices.outstanding')}
-                amount={outstanding}
-                testID="invoices-outstanding"
-              />
-              <HeaderStat
-                label={t('invoices.states.overdue')}
-                amount={overdue}
-                testID="invoices-overdue"
+            <Row>
+              <Row fill wrap gap="xl">
+                <HeaderStat
+                  label={t('invoices.outstanding')}
+                  amount={outstanding}
+                  testID="invoices-outstanding"
+                />
+                <HeaderStat
+                  label={t('invoices.states.overdue')}
+                  amount={overdue}
+                  testID="invoices-overdue"
+                />
+              </Row>
+              <IconButton
+                icon={SlidersHorizontal}
+                label={t('common.filter')}
+                onPress={() => setIsFilterOpen(true)}
               />
             </Row>
           )

@@ -48,6 +48,7 @@ const CustomerHeading = ({group, title, onInvoice}) => {
       </Column>
       <Button
         compact
+        kind="outline"
         icon={RECORD_ICONS.invoices}
         label={t('trips.actions.invoice')}
         onPress={onInvoice}

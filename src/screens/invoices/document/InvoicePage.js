@@ -8,6 +8,7 @@ import {
   Row,
 } from '~components';
 import useFormat from '~hooks/useFormat';
+import {joinDetails} from '~translations/formatter';
 import InvoiceSummary from './InvoiceSummary';
 
 const DateRow = ({label, day}) => (
@@ -20,6 +21,7 @@ const DateRow = ({label, day}) => (
 /** `pages` holds the table rows of every page. */
 const InvoicePage = ({invoice, pages, pageIndex}) => {
   const {t} = useTranslation();
+  const stamp = invoice.status === 'void' && t('invoices.document.voidStamp');
   const columns = [
     {label: t('invoices.document.lineNumber')},
     {label: t('documents.description'), isFlexible: true},
@@ -32,9 +34,9 @@ const InvoicePage = ({invoice, pages, pageIndex}) => {
     <DocumentPage
       issuer={invoice.seller}
       title={t('invoices.document.title')}
-      subtitle={invoice.number}
+      subtitle={joinDetails(invoice.number, stamp)}
       footnote={t('invoices.document.notElectronic')}
-      stamp={invoice.status === 'void' && t('invoices.document.voidStamp')}
+      stamp={stamp}
       pageIndex={pageIndex}
       pageCount={pages.length}>
       <Row align="flex-start" gap="xl">

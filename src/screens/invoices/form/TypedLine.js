@@ -55,7 +55,7 @@ const TypedLine = ({index, autoFocus, onRemove}) => {
 const styles = StyleSheet.create({
   line: {paddingHorizontal: CARD_PADDING, paddingVertical: spacing.md},
   remove: {marginRight: -spacing.md},
-  price: {flex: 2},
+  price: {flex: 1.5},
 });
 
 export default memo(TypedLine);
