@@ -9,7 +9,7 @@ import {
   getInvoiceFields,
 } from '../support/sampleInvoices.js';
 import {createSampleFirm} from '../support/sampleRecords.js';
-import {signUpOwner, signUpUser} from '../support/testClient.js';
+import {signUpOwner, signUpStaff} from '../support/testClient.js';
 import {setUpTestServer, TODAY} from '../support/testServer.js';
 
 const testServer = setUpTestServer();
@@ -209,13 +209,7 @@ describe('voiding', () => {
   });
 
   test('staff cannot void, even an invoice that they issued', async () => {
-    const staff = await signUpUser(testServer.send);
-    await testServer.db('members').insert({
-      businessId: owner.business.id,
-      userId: staff.user.uid,
-      role: 'staff',
-      joinedAt: TODAY,
-    });
+    const staff = await signUpStaff(testServer, owner);
     const invoice = await staff.create(
       '/invoices',
       getInvoiceFields(firm, TODAY),
