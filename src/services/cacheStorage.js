@@ -74,7 +74,7 @@ async function readCache(storage, prefix) {
 export async function openCacheStorage(storage, {businessId}) {
   const prefix = `${CACHE_PREFIX}${businessId}:`;
   const {storedState, rowCounts} = await readCache(storage, prefix);
-  let savedState = storedState ?? {buckets: {}, cursor: null};
+  let savedState = storedState ?? {buckets: {}, cursor: null, revision: 0};
 
   function toBucketRows(bucketKey, items) {
     const texts = encodeBucket(items);
@@ -87,7 +87,11 @@ export async function openCacheStorage(storage, {businessId}) {
   }
 
   async function saveState({buckets, cursor, revision}) {
-    if (buckets === savedState.buckets && cursor === savedState.cursor) {
+    if (
+      buckets === savedState.buckets &&
+      cursor === savedState.cursor &&
+      revision === savedState.revision
+    ) {
       return;
     }
     const bucketRows = Object.keys({...rowCounts, ...buckets})
@@ -98,7 +102,7 @@ export async function openCacheStorage(storage, {businessId}) {
       ...bucketRows,
       {name: CURSOR_ROW, text: encodeRow(CACHE_CURSOR_FORMAT, cursorData)},
     ]);
-    savedState = {buckets, cursor};
+    savedState = {buckets, cursor, revision};
   }
 
   return {storedState, saveState};

@@ -42,27 +42,16 @@ export function createChangePuller({
     const sentKeys = sentEntries
       .filter(entry => entry.revision !== null)
       .map(entry => entry.key);
-    try {
-      const page = await fetchPage(
-        {store, request},
-        {cursor, sentKeys, waitSeconds, signal},
-      );
-      // A concurrent pull may have advanced the cache; this page would then move it backwards.
-      if (cursor !== getCursor()) {
-        return false;
-      }
-      acceptPage(page);
-      return !page.more;
-    } catch (error) {
-      if (!isServerRestored(error)) {
-        throw error;
-      }
-      if (cursor === getCursor()) {
-        bufferedPages = [];
-        await recoverFromRestore();
-      }
+    const page = await fetchPage(
+      {store, request},
+      {cursor, sentKeys, waitSeconds, signal},
+    );
+    // A concurrent pull may have advanced the cache; this page would then move it backwards.
+    if (cursor !== getCursor()) {
       return false;
     }
+    acceptPage(page);
+    return !page.more;
   }
 
   /** Returns the sent entries whose results the cache now holds. */
@@ -74,6 +63,20 @@ export function createChangePuller({
       isUpToDate = await pullPage({sentEntries, signal});
     }
     return sentEntries;
+  }
+
+  /** Recovers once at most, so that a server that keeps answering 410 is not called in a tight loop. */
+  async function pullWithRecovery({waitSeconds, signal}) {
+    try {
+      return await pullAllPages({waitSeconds, signal});
+    } catch (error) {
+      if (!isServerRestored(error)) {
+        throw error;
+      }
+      await recoverFromRestore();
+      bufferedPages = [];
+      return pullAllPages({signal});
+    }
   }
 
   const isRecoveredElsewhere = entry =>
@@ -99,7 +102,7 @@ export function createChangePuller({
   /** Resolves once the cache is up to date. With `waitSeconds`, the server first waits that long for a change. */
   return async function pullChanges({waitSeconds, signal} = {}) {
     try {
-      const sentEntries = await pullAllPages({waitSeconds, signal});
+      const sentEntries = await pullWithRecovery({waitSeconds, signal});
       store.dispatch(syncStateChanged({lastPulledAt: clock.now()}));
       await removeConfirmedEntries(sentEntries);
     } catch (error) {

@@ -1,5 +1,6 @@
 // The changes that bring a restored server's records back to the versions that this phone holds.
 import {diffFields, isEmptyEdit} from '@yolkasa/books/changes/merge';
+import {addMonths} from '@yolkasa/books/days';
 import {
   getDefinition,
   pickEditableFields,
@@ -19,18 +20,27 @@ const STATUS_ACTIONS = {
   void: 'void',
 };
 
-function diffEditableFields(type, serverRecord, record) {
+function pickResentFields({type, record, serverRecord}) {
   // Sending the lost invoices again advances the invoice counter.
   const {nextInvoiceNo, ...fields} = pickEditableFields(type, record);
-  return diffFields(serverRecord, fields);
+  // Lost salaries are sent as records. Accruing their months again would undo their edits and deletions.
+  const closedMonths = record.closedSalaryMonths ?? [];
+  const serverMonths = serverRecord?.closedSalaryMonths ?? [];
+  const wouldAccrue = closedMonths.some(
+    month => month >= record.salaryFrom && !serverMonths.includes(month),
+  );
+  return wouldAccrue
+    ? {...fields, salaryFrom: addMonths(closedMonths.at(-1), 1)}
+    : fields;
 }
 
-function getFieldChange({type, id, record, serverRecord}) {
+function getFieldChange(item) {
+  const {type, id, record, serverRecord} = item;
+  const fields = pickResentFields(item);
   if (!serverRecord) {
-    const fields = pickEditableFields(type, record);
     return {type, id, action: 'create', fields, enteredAt: record.enteredAt};
   }
-  const edit = diffEditableFields(type, serverRecord, record);
+  const edit = diffFields(serverRecord, fields);
   return isEmptyEdit(edit) ? null : {type, id, action: 'update', ...edit};
 }
 

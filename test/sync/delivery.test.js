@@ -11,7 +11,8 @@ import {
   respondWithError,
   respondWithPortalPage,
 } from './support/faults.js';
-import {NOW, setUpFirms} from './support/setUpFirms.js';
+import {NOW} from './support/phone.js';
+import {setUpFirms} from './support/setUpFirms.js';
 
 const MS_PER_HOUR = 3_600_000;
 
@@ -95,6 +96,19 @@ describe('retries', () => {
 
     await expect(phone.replica.pullChanges()).rejects.toMatchObject({
       code: 'network',
+    });
+  });
+
+  test('a second 410 in one pull fails it instead of recovering again', async () => {
+    const {phone} = await createFirm();
+    phone.interceptRequest = limitFault(
+      respondWithError(410, 'cursorExpired'),
+      2,
+      ({path}) => path.includes('after='),
+    );
+
+    await expect(phone.replica.pullChanges()).rejects.toMatchObject({
+      status: 410,
     });
   });
 

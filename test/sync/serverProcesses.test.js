@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {toDay} from '@yolkasa/books/days';
 import {dropDatabase, getSiblingDatabaseUrl} from '../../dev/database.js';
 import {connectDatabase} from '../../server/database/connect.js';
 import {createSampleFirm} from '../support/sampleRecords.js';
 import {createClient, signUpOwner} from '../support/testClient.js';
+import {TODAY} from '../support/testServer.js';
 import {
   expectPhonesToEqualServer,
   readAmounts,
@@ -37,7 +37,7 @@ afterAll(async () => {
 /** The owner's client calls one server process, and the phone the other. */
 async function createFirm() {
   const owner = await signUpOwner(stableServer.send);
-  const firm = await createSampleFirm(owner, toDay(Date.now()));
+  const firm = await createSampleFirm(owner, TODAY);
   const phone = await startPhone(owner, {
     send: request => phoneServer.send(request),
   });

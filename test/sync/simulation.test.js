@@ -7,7 +7,7 @@ import {TODAY} from '../support/testServer.js';
 import {expectPhonesToEqualServer} from './support/bookAssertions.js';
 import {createChangeAudit} from './support/changeAudit.js';
 import {passThrough, startPhone} from './support/phone.js';
-import {NOW, setUpFirms} from './support/setUpFirms.js';
+import {setUpFirms} from './support/setUpFirms.js';
 import {injectRandomFaults, STEPS} from './support/simulationSteps.js';
 
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 24);
@@ -75,7 +75,7 @@ test.each(seeds)(
     await createSampleFirm(owner, TODAY);
     const phones = await Promise.all(
       Array.from({length: PHONE_COUNT}, () =>
-        startPhone(owner, {send: audit.send, now: () => NOW}),
+        startPhone(owner, {send: audit.send}),
       ),
     );
     phones.forEach(phone => injectRandomFaults(phone, random));

@@ -3,7 +3,10 @@ import axios from 'axios';
 import {createApiClient} from '../../../src/services/apiClient.js';
 import {deleteCaches} from '../../../src/services/cacheStorage.js';
 import {openReplica} from '../../../src/services/replica.js';
+import {TODAY} from '../../support/testServer.js';
 import {createMemoryStorage} from './memoryStorage.js';
+
+export const NOW = Date.parse(`${TODAY}T09:00:00Z`);
 
 export const passThrough = (call, run) => run();
 
@@ -26,7 +29,7 @@ const createAdapter = send => async config => {
  * Tests inject faults by setting `interceptRequest(request, run)` and `interceptStorage(methodName, run)`.
  * `rows` is the phone's disk.
  */
-export function createPhone({send, now = Date.now, rows = new Map()}) {
+export function createPhone({send, now = () => NOW, rows = new Map()}) {
   let appProcess = {isRunning: true};
 
   const phone = {

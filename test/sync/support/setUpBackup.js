@@ -1,9 +1,9 @@
 // Two server processes: one on a live database, and one on a copy of it that was taken earlier.
-import {toDay} from '@yolkasa/books/days';
 import {dropDatabase, getSiblingDatabaseUrl} from '../../../dev/database.js';
 import {connectDatabase} from '../../../server/database/connect.js';
 import {createSampleFirm} from '../../support/sampleRecords.js';
 import {signUpOwner} from '../../support/testClient.js';
+import {TODAY} from '../../support/testServer.js';
 import {startPhone} from './phone.js';
 import {startServerProcess} from './serverProcess.js';
 
@@ -36,7 +36,7 @@ export function setUpBackup(firmCount) {
     const send = request =>
       (isRestored ? backupServer : liveServer).send(request);
     const owner = await signUpOwner(send);
-    const firm = await createSampleFirm(owner, toDay(Date.now()));
+    const firm = await createSampleFirm(owner, TODAY);
     return {
       ...firm,
       send,
