@@ -1,19 +1,30 @@
 // The form of a record: creates or edits it through the outbox, then confirms and closes the screen.
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {diffFields, mergeEdit} from '@yolkasa/books/changes/merge';
+import {diffFields} from '@yolkasa/books/changes/merge';
 import {getDefinition, pickEditableFields} from '@yolkasa/books/records/index';
+import {getIn} from 'formik';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import useBooks from './useBooks';
 import useChanges from './useChanges';
 import useFeedback from './useFeedback';
 import useForm from './useForm';
 import useReplica from './useReplica';
+import useSaveEdit from './useSaveEdit';
+
+/** Returns the server's errors for the rejected values that the user has not changed yet. */
+const pickUnfixedErrors = ({fieldErrors}, rejectedFields, values) =>
+  Object.fromEntries(
+    Object.entries(fieldErrors).filter(
+      ([path]) => getIn(values, path) === getIn(rejectedFields, path),
+    ),
+  );
 
 /**
  * Route params: `id` edits a record; `newId` is the id to create; `prefill` holds starting values; `turnId` is
- * the assistant turn being confirmed. `confirmSave(fields)` may resolve false to keep the form open.
+ * the assistant turn being confirmed; `rejection`, {entryId, fieldErrors}, is the rejected change that saving
+ * replaces, and whose values are in `prefill`.
+ * `confirmSave(fields)` may resolve false to keep the form open.
  * `toValues` and `toFields` convert between the record's fields and the form's values when they differ.
  */
 const useRecordForm = ({
@@ -24,32 +35,31 @@ const useRecordForm = ({
   toValues = fields => fields,
   toFields,
 }) => {
-  const {t} = useTranslation();
   const navigation = useNavigation();
-  const {id, newId, prefill, turnId} = useRoute().params ?? {};
-  const {showToast, showDialog} = useFeedback();
-  const {submitChange} = useReplica();
+  const {id, newId, prefill, turnId, rejection} = useRoute().params ?? {};
+  const {showToast} = useFeedback();
+  const {submitChange, rejections} = useReplica();
+  const saveEdit = useSaveEdit(type, id);
   const changes = useChanges();
   const record = useBooks().get(type, id);
-  const {schema, lineField} = getDefinition(type);
+  const [initialRecord] = useState(record);
+  const {schema} = getDefinition(type);
   // Fixed for the life of the form, so that saving twice cannot create two records.
   const [recordId] = useState(() => id ?? newId ?? createUuid());
 
-  async function saveEdit(edit) {
-    try {
-      await submitChange({type, id, action: 'update', ...edit});
-    } catch (error) {
-      const conflictPrompt = {
-        title: t('common.conflictTitle'),
-        message: t('errors.conflict'),
-        actions: [{label: t('common.keepMine'), value: true}],
-      };
-      if (error.code !== 'conflict' || !(await showDialog(conflictPrompt))) {
-        throw error;
-      }
-      const {fields} = mergeEdit({...edit, current: error.current, lineField});
-      await submitChange({type, id, action: 'update', fields});
+  function saveFields(fields, baseFields) {
+    const creation = {type, id: recordId, action: 'create', fields, turnId};
+    const edit = diffFields(baseFields, fields);
+    if (!rejection) {
+      return id ? saveEdit(edit) : submitChange(creation);
     }
+    const update = {
+      type,
+      id,
+      action: 'update',
+      ...diffFields(initialRecord ?? {}, {...prefill, ...edit.fields}),
+    };
+    return rejections.replaceChange(rejection.entryId, id ? update : creation);
   }
 
   function closeForm() {
@@ -63,9 +73,12 @@ const useRecordForm = ({
     schema,
     toFields,
     initialValues: toValues(
-      pickEditableFields(type, record ?? {...defaults, ...prefill}),
+      pickEditableFields(type, {...(record ?? defaults), ...prefill}),
     ),
-    draftKey: `${type}:${id ?? JSON.stringify(prefill ?? {})}`,
+    // The outbox already keeps the values of a rejected change.
+    draftKey: rejection
+      ? undefined
+      : `${type}:${id ?? JSON.stringify(prefill ?? {})}`,
     async onSubmit(fields, baseFields) {
       // A tap during the closing transition arrives after the save.
       if (
@@ -74,9 +87,7 @@ const useRecordForm = ({
       ) {
         return;
       }
-      await (id
-        ? saveEdit(diffFields(baseFields, fields))
-        : submitChange({type, id: recordId, action: 'create', fields, turnId}));
+      await saveFields(fields, baseFields);
       showToast(savedMessage);
       closeForm();
     },
@@ -97,7 +108,14 @@ const useRecordForm = ({
     }
   }
 
-  return {...form, type, record, deleteRecord, toggleArchived};
+  const fieldErrors = rejection
+    ? {
+        ...pickUnfixedErrors(rejection, prefill, form.values),
+        ...form.fieldErrors,
+      }
+    : form.fieldErrors;
+
+  return {...form, fieldErrors, type, record, deleteRecord, toggleArchived};
 };
 
 export default useRecordForm;

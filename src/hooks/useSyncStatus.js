@@ -3,25 +3,29 @@ import {useReplicaSelector} from './useReplica';
 const countEntries = (state, status) =>
   state.outbox.filter(entry => entry.status === status).length;
 
-function getStatus({rejectedCount, pendingCount, isOnline}) {
-  if (rejectedCount > 0) {
+function getStatus({hasProblem, isOnline, isBusy}) {
+  if (hasProblem) {
     return 'needsAttention';
   }
   if (!isOnline) {
     return 'offline';
   }
-  return pendingCount > 0 ? 'sending' : 'synced';
+  return isBusy ? 'sending' : 'synced';
 }
 
 export const useHasDownloaded = () =>
   useReplicaSelector(state => state.cache.revision > 0);
 
-export const useDownloadProgress = () =>
-  useReplicaSelector(state => state.sync.downloadProgress);
+/** The state of redux/syncSlice.js. It changes with every pull. */
+export const useSyncDetails = () => useReplicaSelector(state => state.sync);
 
 const useSyncStatus = () => {
   const isOnline = useReplicaSelector(
     ({sync}) => sync.isConnected && sync.isServerReachable,
+  );
+  const isRecovering = useReplicaSelector(({sync}) => sync.isRecovering);
+  const hasStorageProblem = useReplicaSelector(
+    ({sync}) => sync.hasSaveFailed || sync.unreadableEntryIds.length > 0,
   );
   const pendingCount = useReplicaSelector(state =>
     countEntries(state, 'pending'),
@@ -30,7 +34,11 @@ const useSyncStatus = () => {
     countEntries(state, 'rejected'),
   );
   return {
-    status: getStatus({rejectedCount, pendingCount, isOnline}),
+    status: getStatus({
+      hasProblem: rejectedCount > 0 || hasStorageProblem,
+      isOnline,
+      isBusy: pendingCount > 0 || isRecovering,
+    }),
     isOnline,
     pendingCount,
     rejectedCount,

@@ -1,32 +1,44 @@
 // Shown until the first download ends, since figures from part of the books would be wrong.
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useTranslation} from 'react-i18next';
-import {SplitBar, Text} from '~components';
+import {Notice, Row, SplitBar, Text} from '~components';
 import useFormat from '~hooks/useFormat';
-import useSyncStatus, {useDownloadProgress} from '~hooks/useSyncStatus';
-import {StartupLayout} from './StartupScreen';
+import useSyncStatus, {useSyncDetails} from '~hooks/useSyncStatus';
+import {StartupCard} from './StartupScreen';
 
 const DownloadScreen = () => {
   const {t} = useTranslation();
   const format = useFormat();
-  const progress = useDownloadProgress();
-  const {isOnline} = useSyncStatus();
+  const {downloadProgress} = useSyncDetails();
+  const {isOnline, pendingCount, rejectedCount} = useSyncStatus();
+  const unsentCount = pendingCount + rejectedCount;
   return (
-    <StartupLayout>
-      <Text variant="section" color="onHeader" role="heading">
-        {t('sync.downloading')}
-      </Text>
+    <StartupCard title={t('sync.downloading')} message={t('sync.downloadHint')}>
       <SplitBar
         parts={[
-          {value: progress, color: 'accent'},
-          {value: 1 - progress, color: 'headerBorder'},
+          {value: downloadProgress, color: 'accent'},
+          {value: 1 - downloadProgress, color: 'border'},
         ]}
       />
-      <Text color="onHeaderMuted">
-        {isOnline
-          ? format.percent(Math.floor(progress * 100))
-          : t('errors.network')}
-      </Text>
-    </StartupLayout>
+      <Row justify="space-between" role="status">
+        <Text variant="label" color="muted">
+          {t(isOnline ? 'common.loading' : 'errors.network')}
+        </Text>
+        <Text variant="strong">
+          {format.percent(Math.floor(downloadProgress * 100))}
+        </Text>
+      </Row>
+      {!isOnline && (
+        <Notice
+          tone="warning"
+          icon={CloudOff}
+          message={t('sync.downloadPaused')}
+        />
+      )}
+      {unsentCount > 0 && (
+        <Notice message={t('sync.unsentKept', {count: unsentCount})} />
+      )}
+    </StartupCard>
   );
 };
 

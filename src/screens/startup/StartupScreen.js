@@ -1,19 +1,41 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet} from 'react-native';
-import {BrandMark, Button, Column, Text} from '~components';
+import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {BrandMark, Button, Card, Text} from '~components';
+import useSession from '~hooks/useSession';
 import {spacing, useTheme} from '~theme';
 
-export const StartupLayout = ({children}) => {
+const StartupLayout = ({children}) => {
   const {colors} = useTheme();
+  const {top, bottom} = useSafeAreaInsets();
   return (
-    <Column
-      fill
-      align="center"
-      gap="lg"
-      style={[styles.screen, {backgroundColor: colors.header}]}>
+    <ScrollView
+      style={{backgroundColor: colors.header}}
+      contentContainerStyle={[
+        styles.content,
+        {paddingTop: top + spacing.xl, paddingBottom: bottom + spacing.xl},
+      ]}>
       <BrandMark size={72} />
       {children}
-    </Column>
+    </ScrollView>
+  );
+};
+
+/** A state that keeps the user from the books. Signing out is always a way to leave it. */
+export const StartupCard = ({title, message, children}) => {
+  const {t} = useTranslation();
+  const {signOut} = useSession();
+  return (
+    <StartupLayout>
+      <Card style={styles.card}>
+        <Text variant="subtitle" role="heading">
+          {title}
+        </Text>
+        <Text color="muted">{message}</Text>
+        {children}
+        <Button kind="secondary" label={t('auth.signOut')} onPress={signOut} />
+      </Card>
+    </StartupLayout>
   );
 };
 
@@ -21,27 +43,31 @@ export const StartupLayout = ({children}) => {
 const StartupScreen = ({onRetry}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  return (
+  return onRetry ? (
+    <StartupCard
+      title={t('sync.storageUnreadableTitle')}
+      message={t('sync.storageUnreadable')}>
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </StartupCard>
+  ) : (
     <StartupLayout>
-      {onRetry ? (
-        <>
-          <Text color="onHeader" align="center" role="alert">
-            {t('sync.storageUnreadable')}
-          </Text>
-          <Button label={t('common.retry')} onPress={onRetry} />
-        </>
-      ) : (
-        <ActivityIndicator
-          color={colors.onHeader}
-          aria-label={t('common.loading')}
-        />
-      )}
+      <ActivityIndicator
+        color={colors.onHeader}
+        aria-label={t('common.loading')}
+      />
     </StartupLayout>
   );
 };
 
 const styles = StyleSheet.create({
-  screen: {justifyContent: 'center', padding: spacing.xxl},
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+  },
+  card: {alignSelf: 'stretch', padding: spacing.xl},
 });
 
 export default StartupScreen;

@@ -1,1 +1,3 @@
-export default {};
+import SyncScreen from './SyncScreen';
+
+export default {Sync: SyncScreen};
