@@ -1,13 +1,12 @@
 // The client of a self-hosted transcription server.
 import {DomainError} from '@yolkasa/books/errors';
 
-const TIMEOUT_MS = 45_000;
+const DEFAULT_TIMEOUT_MS = 45_000;
 
-export const createTranscriber = ({
-  SPEECH_URL,
-  SPEECH_MODEL = 'whisper-1',
-  SPEECH_KEY,
-}) => ({
+export const createTranscriber = (
+  {SPEECH_URL, SPEECH_MODEL = 'whisper-1', SPEECH_KEY},
+  {timeoutMs = DEFAULT_TIMEOUT_MS} = {},
+) => ({
   /** `audio` is a WAV in a Buffer. Returns the transcript. */
   async transcribe({audio, language, prompt}) {
     const body = new FormData();
@@ -26,9 +25,9 @@ export const createTranscriber = ({
       method: 'POST',
       body,
       headers,
-      signal: AbortSignal.timeout(TIMEOUT_MS),
+      signal: AbortSignal.timeout(timeoutMs),
     })
-      .then(response => response.json())
+      .then(response => (response.ok ? response.json() : null))
       .catch(() => null);
     if (typeof result?.text !== 'string') {
       throw new DomainError('speechUnavailable');

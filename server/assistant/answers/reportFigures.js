@@ -11,11 +11,11 @@ import {
   whereDateInRange,
 } from '../../figures/ledgerQueries.js';
 import {fetchVehicleProfits} from '../../figures/reportQueries.js';
-import {findRecord} from '../../records/recordRepository.js';
+import {findRecord, queryRecords} from '../../records/recordRepository.js';
 import {getReportRange} from './formatAnswer.js';
 
-/** Sums the ledger entries in `range` that belong to the report's customer and vehicle, if it names them. */
-const sumEntries = (query, {customerId, vehicleId, range}) =>
+/** Sums the rows in `range` that belong to the report's customer and vehicle, if it names them. */
+const sumRows = (query, {customerId, vehicleId, range}) =>
   sumColumn(
     query.modify(whereDateInRange, range).where({
       ...(customerId && {partyType: 'customer', partyId: customerId}),
@@ -63,8 +63,15 @@ async function fetchCash(scope, {from, to}) {
   };
 }
 
-const createTotalFetcher = modifier => async (scope, report) => ({
-  total: await sumEntries(queryLedger(scope).modify(modifier), report),
+async function fetchCollections(scope, {customerId, range}) {
+  const query = queryRecords(scope, 'collections')
+    .where({partyType: 'customer'})
+    .whereRaw("cheque_status is distinct from 'bounced'");
+  return {total: await sumRows(query, {customerId, range})};
+}
+
+const createTotalFetcher = conditions => async (scope, report) => ({
+  total: await sumRows(queryLedger(scope).where(conditions), report),
 });
 
 const fetchBalances = async scope => ({
@@ -72,17 +79,10 @@ const fetchBalances = async scope => ({
 });
 
 const FETCHERS = {
-  income: createTotalFetcher(query => query.where({kind: 'income'})),
-  expense: createTotalFetcher(query => query.where({kind: 'expense'})),
-  fuel: createTotalFetcher(query =>
-    query.where({kind: 'expense', category: 'fuel'}),
-  ),
-  // A collection without a method is a credit, not money received.
-  collections: createTotalFetcher(query =>
-    query
-      .where({kind: 'collection', partyType: 'customer'})
-      .whereNotNull('method'),
-  ),
+  income: createTotalFetcher({kind: 'income'}),
+  expense: createTotalFetcher({kind: 'expense'}),
+  fuel: createTotalFetcher({kind: 'expense', category: 'fuel'}),
+  collections: fetchCollections,
   net: async (scope, {range}) =>
     sumIncomeAndExpense(await fetchDailyTotals(scope, range)),
   cash: fetchCash,

@@ -13,13 +13,16 @@ const VALUE_KINDS = [
 ];
 
 const CORRECTION_MARKERS = definePhrases(`
-  yo+k?( ya)?, hayir, pardon, degil(di|mis)?, yerine, yanlis( (oldu|soyledim|dedim))?, duzelt*, daha dogrusu, dogrusu, aslinda
+  yo+k?( ya)?, hayir, pardon, degil(di|mis)?, yerine, yanlis( (oldu|soyledim|dedim))?, duzelt*
+  daha dogrusu, dogrusu, aslinda
   af+edersin*, ozur( dilerim)?, kusura bakma, dur
-  no(pe)?, sorry, i meant?, make (that|it), change (that|it) to, actually, wait, hang on, scratch that, (or )?rather, correction, oops
+  no(pe)?, sorry, i meant?, make (that|it), change (that|it) to, actually, wait, hang on, scratch that
+  (or )?rather, correction, oops
 `);
 const REJECTION_MARKERS = definePhrases('not, instead of, rather than');
 const FILLERS = definePhrases(`
-  <break>, <question>, sey, ee+, ya, yani, abi, o, um+, uh+, er, oh, but, its, it (was|is), that (was|is), thats, should be, was
+  <break>, <question>, sey, ee+, ya, yani, abi, o, um+, uh+, er, oh, but, its, it (was|is)
+  that (was|is), thats, should be, was
   at, for, by, in, on, with, an?, the, sofor, driver, truck
 `);
 

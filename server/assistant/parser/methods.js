@@ -13,7 +13,7 @@ const NAMED_METHODS = toEntries({
   bank: `havale*, eft*, fast(le|la|ten|tan)?, iban*, (kredi )?kart(la|tan|iyla|indan|i)?, pos(tan|la)?, swift
     (bank |wire )?transfer(le|i)?, wire, (credit )?card
     (ziraat|garanti|akbank|vakif|vakifbank|halkbank|denizbank|yapi kredi)(y?[ae]|[dt][ae]n)`,
-  cheque: `cek(i|le|ini|in|inin|ler|leri|lerini|iyle|ten)?, cheques?
+  cheque: `cek(i|le|ini|in|inin|ler|leri|lerini|iyle|ten)?, cheques?, by check
     checks?(?! (how|what|who|which|the|if|whether|my|our|on|cash|<customer>|<driver>|<vehicle>|<date>))`,
 });
 

@@ -163,7 +163,11 @@ export function readPeriodBoundary(tokens, index, today) {
       period.group !== 'week' &&
       (periodIndex > index || end > period.end)
     ) {
-      return {...createDayReadings(period.ranges.map(getDay), today), end};
+      return {
+        ...createDayReadings(period.ranges.map(getDay), today),
+        isCalendarDay: true,
+        end,
+      };
     }
   }
   return null;

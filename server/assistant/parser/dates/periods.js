@@ -37,7 +37,10 @@ const IDIOMS = [
   [
     'month',
     0,
-    'aylik, ayin, buay, monthly, the month(?! before), month to date, ay(?= (sonu|basi|ortasi)), month(?= end)',
+    `
+    aylik, ayin, buay, monthly, the month(?! before), month to date, ay(?= (sonu|basi|ortasi))
+    month(?= end)
+  `,
   ],
   [
     'year',

@@ -16,7 +16,10 @@ const NAMED_DAYS = [
   [7, 'in a week, a week from (now|today), haftaya bugun'],
   [
     -2,
-    '(evvelsi|evvelki|onceki|dunden onceki) (gun*|aksam*|gece*), dun degil (evvelsi|evvelki|onceki) gun*, (the )?day before yesterday',
+    `
+    (evvelsi|evvelki|onceki|dunden onceki) (gun*|aksam*|gece*)
+    dun degil (evvelsi|evvelki|onceki) gun*, (the )?day before yesterday
+  `,
   ],
   [
     2,

@@ -39,6 +39,7 @@ function readDate(tokens, index, today) {
       return {
         ...date,
         kind: 'date',
+        isDeadline: tokens[date.end - 1].grammaticalCase === 'dative',
         sourceWord: date.end === index + 1 ? tokens[index] : undefined,
       };
     }

@@ -8,7 +8,7 @@ import {
 const TURKISH_NEGATED =
   '*\\wm[ae](di|mis|y[ae]c[ae][kg])*, *\\wm[iu]yor*, (ode|ver|gel|git|ol)m[ae]z*';
 const TURKISH_FUTURE =
-  '(?!alaca[kg])*\\w[ae]c[ae][kg]*, alacag(iz|im$), (al|ver|gid|gotur|yukl|od)*c[ae][zm]';
+  '(?!alaca[kg]|verecek durum)*\\w[ae]c[ae][kg]*, alacag(iz|im$), (al|ver|gid|gotur|yukl|od)*c[ae][zm]';
 const TURKISH_PAST =
   '(?!simdi|kendi|hadi|haydi|kredi|yedi|alti|arti|artik|fiyati|ucreti|lastik|plastik|findik|lojistik|tahsilati|nakdi|neti|yakiti|ozeti|brutu|maliyeti)\\w\\w+([dt][iu](m|k|l[ae]r)?|m[iu]s(l[ae]r|t[iu]|[iu]z)?)';
 const ENGLISH_NEGATED =
@@ -27,7 +27,7 @@ export const PAST_TENSE = definePhrases(`
   (haul|carri|deliver|load|unload|mov|shipp|dropp|pick|complet|finish|transport|fill)ed
 `);
 
-const ENGLISH_UNREALIZED = `${ENGLISH_FUTURE}, promis*, supposed, should, would, might, may, must, if, needs? to, has to, wants?, expect*, wait(ing)?, ask*, remind*, plans? to, due to`;
+const ENGLISH_UNREALIZED = `${ENGLISH_FUTURE}, promis*, supposed, should, would, might, may, must, if, needs? to, has to, wants?, (?<!(was|were) )(expect*|wait(ing)?), ask*, remind*, plans? to, due to`;
 const TURKISH_UNREALIZED = `${TURKISH_FUTURE}, *(ir|er|ur|ar)s[ae](k|m|l[ae]r)?, \\w\\w+m[ae]li(yiz|yim)?, lazim, gerek*, bekl[ie](yor|n)*, ist(e|edi*|iyor*|emis*), soz*, hatirlat*, (ode|ver|gonder|yatir)sin`;
 
 const UNREALIZED = definePhrases(
@@ -39,7 +39,7 @@ const CLAUSE_ENDS = definePhrases(
   `<break>, ${TURKISH_NEGATED}, ${TURKISH_FUTURE}, ${TURKISH_PAST}`,
 );
 const CLAUSE_STARTS = definePhrases(
-  `ama, fakat, ancak, kalan*, gerisi*, but, only, and, ${ENGLISH_NEGATED}, ${ENGLISH_UNREALIZED}`,
+  `ama, fakat, ancak, kalan*, gerisi*, but, only, and, ${ENGLISH_NEGATED}, ${ENGLISH_FUTURE}, promis*`,
 );
 
 function splitClauses(tokens) {
@@ -57,10 +57,17 @@ function splitClauses(tokens) {
   return clauses;
 }
 
-const removeClauses = (tokens, cues) =>
+export const removeClauses = (tokens, cues) =>
   splitClauses(tokens)
     .filter(clause => !cues.some(phrases => containsPhrase(clause, phrases)))
     .flat();
+
+/** Returns the clauses before the first one that contains any of `phrases`. */
+export function takeClausesBefore(tokens, phrases) {
+  const clauses = splitClauses(tokens);
+  const index = clauses.findIndex(clause => containsPhrase(clause, phrases));
+  return index < 0 ? tokens : clauses.slice(0, index).flat();
+}
 
 export const removeNegatedClauses = tokens => removeClauses(tokens, [NEGATION]);
 

@@ -1,194 +1,138 @@
 // Reads a sentence as money received from a customer.
-import {
-  getUniqueAmount,
-  isAmountCandidate,
-  toKurus,
-} from '../numbers/amounts.js';
-import {COST_WORDS} from '../numbers/roleLabels.js';
-import {isWeight} from '../numbers/units.js';
 import {findMethod, listMethods} from '../methods.js';
-import {isCargoWord} from '../parties/tradeWords.js';
+import {isAmountCandidate} from '../numbers/amounts.js';
+import {isMonetary} from '../numbers/units.js';
 import {isCommonWord} from '../words/commonWords.js';
-import {containsPhrase, definePhrases} from '../words/phrases.js';
+import {
+  containsPhrase,
+  definePhrases,
+  matchPhraseAt,
+} from '../words/phrases.js';
 import {filterByKind, findRecordId, hasKind} from '../words/spans.js';
 import {isCapitalized} from '../words/tokenize.js';
-import {PAST_TENSE, removeUnrealizedClauses} from './clauses.js';
+import {removeUnrealizedClauses, takeClausesBefore} from './clauses.js';
+import {readCollectionAmount} from './collectionAmount.js';
 import {readCollectionDates} from './collectionDates.js';
+import {isOtherTransaction, isPayout} from './collectionExclusions.js';
 import {
   COLLECTION_NOUNS,
   CONTEXTUAL_RECEIPTS,
   EXPLICIT_RECEIPTS,
-  OTHER_TRANSACTIONS,
-  OWN_DEPOSITS,
+  PAYERS,
   PAYOUTS,
-  PURCHASE_VERBS,
-  SUBJECTLESS_PAYMENTS,
 } from './paymentCues.js';
 
-const AMOUNT_ROLES = [undefined, 'total', 'net', 'advance'];
-
-const PAYER = definePhrases(
-  '<(customer|location)>:ablative, <customer>:genitive, by <customer>, <customer> tarafindan, musteriden, from, bize, bana, us, me',
+const PAYMENT_NOUNS = definePhrases('odeme(si)?, payment');
+const NOTE_WORDS = definePhrases(
+  'vade*, tarih*, tutar*, elden, giris*, olarak, tahsil, due, dated, post(dated)?, payable, hand, receipt',
 );
-const PAYEE = definePhrases(`
-  <(customer|location)>:dative, *c[iu](y[ae]|l[ae]r[ae]), ustaya, adama, ona, onlara, sofore
-  (to|paid) (him|them|the (?!bank|account|office|till|cash|rest|balance|invoice|remaining|full|whole|last|first|<)*)
+// These describe the account, or a cheque that is already held.
+const STATUS_REMARKS = definePhrases(
+  'borc(u|lu*|umuz)?, bakiye*, balance, due from, is due, <customer>:genitive( <number>*)? <method>',
+);
+// "Ödedim diyor ama gelmedi": a later clause takes the payment back.
+const RETRACTIONS = definePhrases(`
+  (ama|fakat|yok|pardon|hayir)( (<break>|para|hesaba|daha|hala|henuz)){0,3} (gel|yat|gec|dus|gorun|ode|ver|al)m(e|a|u|i)(di|mis|yor)*
+  (yok|pardon|hayir)( <break>)?( (ben|biz))? (ode|ver|gonder)di[mk], geri (ver|gonder|yolla)*
+  (but|no|sorry|actually)( (<break>|it|they|the money|we|still)){0,3} (nothing|never|*nt (come|arrive*|got|get|receive*|clear*|see*))
+  (no|sorry|actually)( <break>)? (i|we) (paid|sent|gave), (sent|gave) it back
 `);
-const BALANCE_STATEMENTS = definePhrases(
-  'alaca[kg]*, borc(u|lu*|umuz)?, bakiye*, owe[sd]?, balance, outstanding, overdue, due from, limit*',
-);
-const GOODS = definePhrases(
-  '<number>:adjectival (?!<|odeme|tahsil|bir|sene[td]|vadeli|para|fatura|borc|kis|avans|navlun|sefer|banka)*, mal, malzeme*, parca*, worth of',
-);
-const OTHER_SOURCES = definePhrases(
-  '<driver>*, <vehicle>*, (banka|atm)dan (* ){1,2}(al|cek)*, from (the|an) (bank|atm|till|safe|cash)',
-);
-const HALF = definePhrases(
-  'yarisi(ni)?(?! <method>), half(?! (in |by )?<method>)',
-);
-const UNCOMPUTED_TOTALS = definePhrases(
-  'each, apiece, twice, her biri*, tanesi, ceyregi*, biri(ni)?, third, quarter, <number>* (kere|defa|kez|times)',
-);
 
-function isOutgoing(tokens) {
-  const hasPayer = containsPhrase(tokens, PAYER);
-  return (
-    containsPhrase(tokens, PAYOUTS) ||
-    (!hasPayer &&
-      (containsPhrase(tokens, OWN_DEPOSITS) ||
-        containsPhrase(tokens, SUBJECTLESS_PAYMENTS))) ||
-    (containsPhrase(
-      tokens.filter(token => !token.isListed),
-      PAYEE,
-    ) &&
-      !containsPhrase(tokens, COLLECTION_NOUNS) &&
-      !isPaidByCustomer(tokens))
-  );
-}
-
-const isPaidByCustomer = tokens => {
-  const cases = filterByKind(tokens, 'customer').map(
-    token => token.grammaticalCase,
-  );
-  return cases.length > 0 && !cases.includes('dative');
-};
-
-function isOtherTransaction(tokens) {
-  const isExplicit =
-    containsPhrase(tokens, EXPLICIT_RECEIPTS) ||
-    containsPhrase(tokens, COLLECTION_NOUNS);
-  const hasCustomer = hasKind(tokens, 'customer');
-  const mentionsGoods =
-    containsPhrase(tokens, GOODS) ||
-    tokens.some(
-      token =>
-        isWeight(token) ||
-        (hasCustomer &&
-          token.kind === 'word' &&
-          isCargoWord(token) &&
-          !isCapitalized(token)),
-    );
-  return (
-    containsPhrase(tokens, OTHER_TRANSACTIONS) ||
-    (mentionsGoods && !isExplicit) ||
-    (containsPhrase(tokens, COST_WORDS) &&
-      !(
-        hasCustomer &&
-        (isExplicit || !containsPhrase(tokens, PURCHASE_VERBS))
-      )) ||
-    (!hasCustomer &&
-      containsPhrase(tokens, OTHER_SOURCES) &&
-      !containsPhrase(tokens, COLLECTION_NOUNS))
-  );
-}
-
-/** A note without a verb, such as "Akın 5000 nakit" or "5,000 from Akın". */
+/** A note without a verb, such as "Akın 5000 nakit". An unknown word could reverse its meaning, so none is allowed. */
 function isShorthandReceipt(tokens) {
-  const hasMethod = listMethods(tokens).length > 0;
-  const hasPayer = containsPhrase(tokens, PAYER);
-  const isPlain = hasMethod
-    ? !containsPhrase(tokens, PAST_TENSE)
-    : filterByKind(tokens, 'word').every(isCommonWord);
-  const isAttributed = hasKind(tokens, 'customer')
-    ? hasMethod || hasPayer
-    : hasMethod && hasPayer;
+  const hasCustomer = hasKind(tokens, 'customer');
+  const isNoteWord = (token, index) =>
+    token.kind !== 'word' ||
+    token.isLabel ||
+    isCommonWord(token) ||
+    matchPhraseAt(tokens, index, NOTE_WORDS) ||
+    (!hasCustomer && index > 0 && isCapitalized(token));
+  const signals = [
+    hasCustomer,
+    containsPhrase(tokens, PAYERS),
+    listMethods(tokens).length > 0 || containsPhrase(tokens, PAYMENT_NOUNS),
+  ];
+  const isAttributed =
+    signals.filter(Boolean).length >= 2 ||
+    containsPhrase(tokens, COLLECTION_NOUNS);
   return (
-    isPlain &&
     isAttributed &&
+    tokens.every(isNoteWord) &&
     tokens.some(isAmountCandidate) &&
-    !containsPhrase(tokens, BALANCE_STATEMENTS)
+    !containsPhrase(tokens, STATUS_REMARKS)
   );
 }
 
 function hasReceiptVerb(tokens) {
+  const hasCustomer = hasKind(tokens, 'customer');
+  const hasMethod = listMethods(tokens).length > 0;
   const hasMoney =
     hasKind(tokens, 'method') ||
-    tokens.some(isAmountCandidate) ||
-    (hasKind(tokens, 'customer') &&
-      tokens.some(token => token.kind === 'number' && !token.unit));
+    tokens.some(hasCustomer ? isMonetary : isAmountCandidate);
+  // "Elektrik 3 bin geldi" names neither a payer nor a method.
+  const hasSource =
+    hasCustomer ||
+    hasMethod ||
+    containsPhrase(tokens, PAYERS) ||
+    containsPhrase(tokens, COLLECTION_NOUNS);
+  const isBare = tokens.every(
+    (token, index) =>
+      token.kind !== 'word' ||
+      isCommonWord(token) ||
+      matchPhraseAt(tokens, index, CONTEXTUAL_RECEIPTS),
+  );
   return (
     containsPhrase(tokens, EXPLICIT_RECEIPTS) ||
-    (hasMoney && containsPhrase(tokens, CONTEXTUAL_RECEIPTS))
+    (hasMoney &&
+      (hasSource || isBare) &&
+      containsPhrase(tokens, CONTEXTUAL_RECEIPTS))
   );
 }
 
-/** "İki çek", "3 tane 10 binlik": the sum that was said may be that of each one. */
-const hasMultiplier = tokens =>
-  tokens.some(
-    (token, index) =>
-      token.kind === 'number' &&
-      token.value > 1 &&
-      !isAmountCandidate(token) &&
-      (token.unit === 'item' ||
-        token.unit === 'percent' ||
-        (!token.unit && tokens[index + 1]?.kind === 'method')),
-  );
-
-function readAmount(tokens) {
-  const numbers = tokens.filter(isAmountCandidate);
-  // "100 binin 40 bini": the number in the genitive is the whole debt.
-  const debts = numbers.filter(
-    ({role, grammaticalCase}) =>
-      role === 'debt' || ['genitive', 'ablative'].includes(grammaticalCase),
-  );
-  const amounts = numbers.filter(
-    number => AMOUNT_ROLES.includes(number.role) && !debts.includes(number),
-  );
-  const totals = amounts.filter(({role}) => role === 'total');
-  if (containsPhrase(tokens, HALF) && amounts.length + debts.length === 1) {
-    return debts.length === 1 ? toKurus(debts[0], 0.5) : undefined;
+/** Returns the clauses that report the payment, or null if there are none. */
+function selectReceiptClauses(sentence) {
+  const facts = removeUnrealizedClauses(sentence);
+  // "Akın'dan 20 bin aldım, mazota verdim": what the money was then spent on is irrelevant.
+  const leadingFacts = takeClausesBefore(facts, PAYOUTS);
+  if (
+    hasKind(leadingFacts, 'customer') &&
+    leadingFacts.some(isAmountCandidate) &&
+    hasReceiptVerb(leadingFacts)
+  ) {
+    return leadingFacts;
   }
-  if (containsPhrase(tokens, UNCOMPUTED_TOTALS) || hasMultiplier(tokens)) {
-    return getUniqueAmount(totals);
+  if (
+    !hasReceiptVerb(facts) &&
+    !(facts.length === sentence.length && isShorthandReceipt(facts))
+  ) {
+    return null;
   }
-  // "Kalan 20 bini ödedi": the remainder is what was paid.
-  const settledDebts = debts.filter(
-    ({grammaticalCase}) => grammaticalCase === 'accusative',
-  );
-  return getUniqueAmount(amounts.length > 0 ? amounts : settledDebts);
+  // The customer may be named in a clause that was removed: "Akın çek vermedi, nakit verdi".
+  return hasKind(facts, 'customer')
+    ? facts
+    : [...filterByKind(sentence, 'customer'), ...facts];
 }
 
 /** Returns the payload of a `collect` action, or null if the sentence is not one. */
 export function readCollection(sentence, today) {
-  const tokens = removeUnrealizedClauses(sentence);
-  const isReceipt =
-    hasReceiptVerb(tokens) ||
-    (tokens.length === sentence.length && isShorthandReceipt(tokens));
-  // The customer may have been named in a clause that was removed: "Akın çek vermedi, nakit verdi".
-  const facts = hasKind(tokens, 'customer')
-    ? tokens
-    : [...filterByKind(sentence, 'customer'), ...tokens];
-  if (!isReceipt || isOutgoing(facts) || isOtherTransaction(facts)) {
+  const tokens = selectReceiptClauses(sentence);
+  if (
+    !tokens ||
+    containsPhrase(sentence, RETRACTIONS) ||
+    isPayout(tokens) ||
+    isOtherTransaction(tokens)
+  ) {
     return null;
   }
-  const method = findMethod(facts);
-  const dates = readCollectionDates(facts, method, today);
-  return dates.date > today
-    ? null
-    : {
-        customerId: findRecordId(facts, 'customer'),
-        amount: readAmount(facts),
-        method,
-        ...dates,
-      };
+  const method = findMethod(tokens);
+  const dates = readCollectionDates(tokens, method, today);
+  if (dates.date > today) {
+    return null;
+  }
+  return {
+    customerId: findRecordId(tokens, 'customer'),
+    amount: readCollectionAmount(tokens),
+    method,
+    ...dates,
+  };
 }

@@ -34,7 +34,7 @@ export function readCollectionDates(tokens, method, today) {
     return (
       hasSuffix ||
       matchPhraseBefore(tokens, index, DUE_PREFIXES) ||
-      (isCheque && isUpcoming)
+      (isCheque && (isUpcoming || token.isDeadline))
     );
   };
   const dates = filterByKind(tokens, 'date');

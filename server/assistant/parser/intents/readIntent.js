@@ -9,17 +9,23 @@ import {readReport} from './report.js';
 import {readTrip} from './trip.js';
 
 const WITHDRAWALS = definePhrases(`
-  iptal*, vazgec*, bos ?ver*, sil(in|er|sene|elim)?, unut, (kaydet|yaz|ekle|gir)m[ae](yin)?, (sefer|is)i? yatti
-  cancel*, never ?mind, forget (it|that|about), delete, remove, undo, (called|is) off, fell through, (dont|do not) (add|save|record|log|book|enter)
+  iptal*, vazgec*, bos ?ver*, sil(in|er|sene|elim)?, unut, (kaydet|yaz|ekle|gir)m[ae](yin)?
+  (sefer|is)i? yatti
+  cancel*, never ?mind, forget (it|that|about), delete, remove, undo, (called|is) off, fell through
+  (dont|do not) (add|save|record|log|book|enter)
 `);
 const QUESTION_WORDS = definePhrases(`
-  ne(dir|ymis|ydi|ler*|kadar|ye|den)?, kac(a|ta|tir|ti|tan)?, nasil*, hangi*, kim(e|in|de|den|ler*)?, nere*, m[iu](y[iu][zm]|d[iu]r|yd[iu]|s[iu]n*)?
-  goster*, soyle(r|sene)?, listele*, rapor*, ozet*
-  hows?, whats?, which(?! (is|makes|comes)), whos?, where, when, why, show, tell me, give me, list, report, summary, check
+  ne(dir|ymis|ydi|ler*|kadar|ye|den)?, kac(a|ta|tir|ti|tan)?, nasil*, hangi*, kim(e|in|de|den|ler*)?
+  nere*, m[iu](y[iu][zm]|d[iu]r|yd[iu]|s[iu]n*)?
+  goster*, soyle(r|sene)?, listele*, rapor*, ozet*, ogren*, gor(mek|eyim|elim|ebilir*)
+  bak(ayim|alim|sana), hesapla*
+  hows?, whats?, which(?! (is|makes|comes)), whos?, where, when, why, show, tell me, give me, list
+  report, summary, check, (want|like|need) to (see|know), let me (see|know), pull up, ^any
   ^(did|does|do|has|have|is|are|am|was|were) (we|i|they|there|any*|<customer>*|<driver>*|<vehicle>)
 `);
 const ENTRY_REQUESTS = definePhrases(`
-  (ekle|yaz|gir|kayde[td]|isle|olustur|ac)([aei]r|y?[ae]bilir|s[ae]n[ae]|[iy]+n|[ae]lim|iver)?(?<!isler), yeni, (tamam|olur) m[iu]
+  (ekle|yaz|gir|kayde[td]|isle|olustur|ac)([aei]r|y?[ae]bilir|s[ae]n[ae]|[iy]+n|[ae]lim|iver)?(?<!isler)
+  yeni, (tamam|olur) m[iu]
   add, record, log, enter, create, book(?<!cash book), save, put, new
 `);
 
@@ -33,15 +39,21 @@ function listPossibleActions(tokens) {
   if (containsPhrase(tokens, WITHDRAWALS)) {
     return [];
   }
+  const isQuestion =
+    containsPhrase(tokens, QUESTION_WORDS) || hasKind(tokens, 'question');
   if (containsPhrase(tokens, ENTRY_REQUESTS)) {
-    return ['addTrip', 'collect'];
+    return isQuestion
+      ? ['addTrip', 'collect', 'report']
+      : ['addTrip', 'collect'];
   }
-  // Speech recognition sometimes ends a dictated load with a question mark.
-  if (
-    containsPhrase(tokens, QUESTION_WORDS) ||
-    (hasKind(tokens, 'question') && !tokens.some(isWeight))
-  ) {
-    return ['report'];
+  if (isQuestion) {
+    // "24 ton, tonu 900, ne eder?" is answered by the trip's card.
+    const isPricedTrip =
+      hasKind(tokens, 'location') &&
+      (tokens.some(isWeight) || tokens.some(isAmountCandidate));
+    return isPricedTrip || tokens.some(({role}) => role === 'rate')
+      ? ['addTrip', 'report']
+      : ['report'];
   }
   // A bare topic, such as "bu ayın cirosu", is a question too.
   const isTopic =

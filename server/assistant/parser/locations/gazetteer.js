@@ -6,8 +6,8 @@ import {listSegmentations} from '../words/suffixes.js';
 import {LOCATION_NAMES} from './locationNames.js';
 
 const MAX_NAME_WORDS = 4;
-// Shorter names are one edit from each other: İzmit and İzmir, Bolu and Kulu.
-const MIN_FUZZY_LENGTH = 6;
+// Shorter names are one edit from real ones that are not listed: Muş and Mut, Van and Çan.
+const MIN_FUZZY_LENGTH = 5;
 // Without a possessive before it, so that "karşıya" is not Kars.
 const LOCATION_SUFFIX = /^(n?[dt][ae](n|ki)?|[yn]?[ae]|n?[iu]n)?$/;
 

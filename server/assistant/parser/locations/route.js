@@ -15,15 +15,19 @@ const ENDPOINT_CUES = [
   {
     endpoint: 'origin',
     grammaticalCase: 'ablative',
-    before:
-      '(cikis|kalkis|yukleme)( (yeri|noktasi))?, nereden, origin, (load|loads|loaded|loading|pick* up|pickup)( <number>)?( of *)? (in|at), leav(es|ing), left',
+    before: `
+      (cikis|kalkis|yukleme)( (yeri|noktasi))?, nereden, origin
+      (load|loads|loaded|loading|pick* up|pickup)( <number>)?( of *)? (in|at), leav(es|ing), left
+    `,
     after: 'cikisli, yuklemeli',
   },
   {
     endpoint: 'destination',
     grammaticalCase: 'dative',
-    before:
-      '(varis|bosaltma|teslim|teslimat)( (yeri|noktasi))?, nereye, istikamet, hedef, destination, (unload*|deliver*|drop*( off)?|tip*) (in|at), for',
+    before: `
+      (varis|bosaltma|teslim|teslimat)( (yeri|noktasi))?, nereye, istikamet, hedef, destination
+      (unload*|deliver*|drop*( off)?|tip*) (in|at), for
+    `,
     after: 'varisli, teslimli',
   },
 ].map(cue => ({

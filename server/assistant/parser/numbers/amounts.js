@@ -73,8 +73,8 @@ export function toKurus({value, unit, isUncertain}, multiplier = 1) {
   return isReliable && kurus > 0 && kurus <= MAX_AMOUNT ? kurus : undefined;
 }
 
-/** Returns the sum in kuruş that all `numbers` agree on. "Twelve fifty" may be 12.50 or 1,250, so it gives none. */
+/** Returns the sum in kuruş that all `numbers` agree on. "Twelve fifty" and "500'er" are clear only as rates, so they give none. */
 export const getUniqueAmount = numbers =>
   getUniqueValue(
-    numbers.map(number => (number.isElided ? undefined : toKurus(number))),
+    numbers.map(number => (number.isRateOnly ? undefined : toKurus(number))),
   );

@@ -122,8 +122,16 @@ export function readCardinal(run) {
     const groupEnd = group?.end ?? start;
     const scale = getScale(run[groupEnd]);
     const term = (group?.value ?? 1) * (scale ?? 1);
-    if ((!group && !scale) || (number.end > 0 && term >= limit)) {
+    if (!group && !scale) {
       break;
+    }
+    if (number.end > 0 && term >= limit) {
+      // In "38 bin beş yüz yirmi dört bin kilo", the hundreds may belong to either number.
+      return {
+        ...number,
+        isUncertain:
+          Boolean(scale) && group?.value > 100 && groupEnd > start + 1,
+      };
     }
     number.value += term;
     number.end = scale ? groupEnd + 1 : groupEnd;
@@ -146,6 +154,10 @@ export function readElidedHundreds(run) {
     run.slice(0, tens.end).every(isNumberWord) &&
     !(run[tens.end]?.numeral >= 100);
   return isElided
-    ? {value: hundreds.value * 100 + tens.value, end: tens.end, isElided}
+    ? {
+        value: hundreds.value * 100 + tens.value,
+        end: tens.end,
+        isRateOnly: true,
+      }
     : null;
 }

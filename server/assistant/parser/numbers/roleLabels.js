@@ -3,10 +3,13 @@ import {definePhrases} from '../words/phrases.js';
 
 export const COST_WORDS = definePhrases(`
   (mazot|yakit|akaryakit|motorin|benzin|otoyol|otoban|kopru|masraf)*(?= |$)(?! (dahil|haric|bizden|bize|onlar|musteri|yok))
-  hgs*, ogs*, gise*, feribot*, harcirah*, harclik*, yolluk*, yevmiye*, komisyon*, hamaliye*, bekleme*, gider(i|ler*)?
-  lastik*, lastig*, tamir*, bakim*, servis*, sigorta*, kasko*, ceza*, vergi*, kira(si*|yi|ya)?, maas*, yemek*, yemeg*, otopark*, yikama*
+  hgs*, ogs*, gise*, feribot*, harcirah*, harclik*, yolluk*, yevmiye*, komisyon*, hamaliye*, bekleme*
+  gider(i|ler*)?
+  lastik*, lastig*, tamir*, bakim*, servis*, sigorta*, kasko*, ceza*, vergi*, kira(si*|yi|ya)?, maas*
+  yemek*, yemeg*, otopark*, yikama*
   (fuel|diesel|petrol|tolls?)(?! (is |are )?(included|on us|on them))
-  ferry, bridge, parking, expenses?, commission, allowance, drivers? (pay|fee|gets), ty[r]es?, tires, repairs?, service
+  ferry, bridge, parking, expenses?, commission, allowance, drivers? (pay|fee|gets), ty[r]es?, tires
+  repairs?, service
   insurance, fine, tax, rent, salary, wages?, mechanic, garage
 `);
 
@@ -16,8 +19,10 @@ export const ROLE_LABELS = [
   {
     role: 'reference',
     sides: ['right'],
-    phrases:
-      '(fatura|irsaliye|cek|dekont|makbuz|invoice|cheque|check|receipt|order) (no|numara*|number), invoice(?= <number>), number, ref, reference',
+    phrases: `
+      (fatura|irsaliye|cek|dekont|makbuz|invoice|cheque|check|receipt|order) (no|numara*|number)
+      invoice(?= <number>), number, ref, reference
+    `,
   },
   {
     role: 'reference',
@@ -27,8 +32,10 @@ export const ROLE_LABELS = [
   {
     role: 'rate',
     sides: BOTH_SIDES,
-    phrases:
-      'ton (basi*|fiyati|ucreti)( (fiyat|ucret|navlun)*)?, ton(u|una|unu|da), tonunun fiyati, tonaj fiyati, birim fiyat*, beher ton*, (price|rate) per (ton|tonne), unit price',
+    phrases: `
+      ton (basi*|fiyati|ucreti)( (fiyat|ucret|navlun)*)?, ton(u|una|unu|da), tonunun fiyati
+      tonaj fiyati, birim fiyat*, beher ton*, (price|rate) per (ton|tonne), unit price
+    `,
   },
   {
     role: 'rate',
@@ -50,8 +57,10 @@ export const ROLE_LABELS = [
   {
     role: 'gross',
     sides: BOTH_SIDES,
-    phrases:
-      'brut*, dolu(su|yken|da)?( (kantar|tarti|agirli)*)?, gross( weight)?, (loaded|full|laden) weight',
+    phrases: `
+      brut*, dolu(su|yken|da)?( (kantar|tarti|agirli)*)?, gross( weight)?, (loaded|full|laden) weight
+      (loaded|full)(?=( (<number>|<break>|and))+ (empty|tare))
+    `,
   },
   {
     role: 'tare',
@@ -62,8 +71,15 @@ export const ROLE_LABELS = [
   {
     role: 'weight',
     sides: ['right'],
-    phrases:
-      'tonaj(i)?, kantar*( fisi*)?, tarti*, agirli*, tonnage, weigh*( in)?(?! <number> (empty|tare|gross|net))',
+    phrases: `
+      tonaj(i)?, kantar*( fisi*)?, tarti*, agirli*, tonnage
+      weigh*( in)?(?! <number> (empty|tare|gross|net))
+    `,
+  },
+  {
+    role: 'weighing',
+    sides: ['right'],
+    phrases: '(ilk|birinci|ikinci|son) (tarti*|kantar)',
   },
   {role: 'net', sides: BOTH_SIDES, phrases: 'neti?( (weight|agirli*))?'},
   {
@@ -75,8 +91,10 @@ export const ROLE_LABELS = [
   {
     role: 'otherRate',
     sides: BOTH_SIDES,
-    phrases:
-      '(kilometre|km|tane|litre)si, paleti, saati, (kilometre|km|palet) basi*, (a|per) (km|kilomet*|mile|pallet|litre|liter|day|hour)',
+    phrases: `
+      (kilometre|km|tane|litre)si, paleti, saati, (kilometre|km|palet) basi*
+      (a|per) (km|kilomet*|mile|pallet|litre|liter|day|hour)
+    `,
   },
   {role: 'profit', sides: BOTH_SIDES, phrases: 'kar(i|imiz)?, zarar*, profit'},
   {
@@ -87,14 +105,22 @@ export const ROLE_LABELS = [
   {
     role: 'debt',
     sides: ['left'],
-    phrases:
-      'borc(un|unun|undan|una|tan|larinin|larindan|larina)(?! (hepsi|tamami|tumu)), (borcu|alacag*|alacak|bakiye*) (var*|kal*), alacag*(dan|in), (fatura|bakiye)(si)?(nin|n?d[ae]n|[ny][ae]), hesabin(dan|in), kal(di|iyor|mis), (still )?(left|outstanding|owing|to go), still due, still to come',
+    phrases: `
+      borc(un|unun|undan|una|tan|larinin|larindan|larina)(?! (hepsi|tamami|tumu))
+      (borcu|alacag*|alacak|bakiye*) (var*|kal*), alacag*(dan|in)
+      (fatura|bakiye)(si)?(nin|n?d[ae]n|[ny][ae]), hesabin(dan|in), kal(di|iyor|mis)
+      daha (var|borc*|alaca*), (still )?(left|outstanding|owing|to go), still due, still to come
+    `,
   },
   {
     role: 'debt',
     sides: ['right'],
-    phrases:
-      'kalan*( (borc|bakiye)*)?, geriye, gerisi*, bakiye(si)?, borcu, (out of|against|towards?)( (the|their|his|its|a|an|that))?, (of|off|on) (the|their|his|its|that), owe[sd]?( (us|me))?, (the other|rest|balance( now)?|leaving|leaves)',
+    phrases: `
+      kalan*( (borc|bakiye)*)?, geriye, daha(?= <number> (var|borc|alaca)), gerisi*, bakiye(si)?
+      borcu, (out of|against|towards?)( (the|their|his|its|a|an|that))?
+      (of|off|on) (the|their|his|its|that), owe[sd]?( (us|me))?
+      (the other|rest|balance( now)?|leaving|leaves)
+    `,
   },
   {role: 'debt', sides: BOTH_SIDES, phrases: 'remaining'},
   {
@@ -126,8 +152,11 @@ export const ROLE_LABELS = [
   {
     role: 'total',
     sides: BOTH_SIDES,
-    phrases:
-      'navlun(u)?, toplam(i|da)?, goturu, komple(si)?, tutar(i)?, hepsi, tamami, sefer(i|lik| basi*| ucreti), freight( price)?, (in )?total, flat( (rate|fee|price))?, fixed( price)?, lump sum, all in, altogether',
+    phrases: `
+      navlun(u)?, toplam(i|da)?, goturu, komple(si)?, tutar(i)?, hepsi, tamami
+      sefer(i|lik| basi*| ucreti), freight( price)?, (in )?total, flat( (rate|fee|price))?
+      fixed( price)?, lump sum, all in, altogether
+    `,
   },
 ]
   .map(label => ({...label, phrases: definePhrases(label.phrases)}))

@@ -8,7 +8,7 @@ import {
 import {ROLE_LABELS} from './roleLabels.js';
 import {isMonetary, isWeight} from './units.js';
 
-export const WEIGHT_ROLES = ['gross', 'tare', 'net', 'weight'];
+export const WEIGHT_ROLES = ['gross', 'tare', 'net', 'weight', 'weighing'];
 
 const LINKS_TO_RIGHT = definePhrases(`
   (is|was|of|at|will be|came to|comes to|costs?|were)( (about|around))?, about, around

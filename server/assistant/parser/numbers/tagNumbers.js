@@ -1,4 +1,5 @@
 // Replaces each run of numerals with {kind: 'number', value, scale, isUncertain}.
+import {MAX_TONNAGE} from '@yolkasa/books/limits';
 import {findMonthNumber} from '../dates/calendarWords.js';
 import {
   definePhrases,
@@ -26,7 +27,15 @@ const VAGUE_SUFFIXES = definePhrases(
 );
 const DAY_OF_MONTH_PREFIXES = definePhrases('ayin, the');
 
-const MAX_VALUES_BY_UNIT = {tonne: 99, day: 365, week: 52, month: 24, item: 99};
+const MAX_VALUES_BY_UNIT = {
+  tonne: 45,
+  kilogram: 45_000,
+  day: 365,
+  week: 52,
+  month: 24,
+  item: 99,
+};
+const MAX_LOADS_BY_UNIT = {tonne: MAX_TONNAGE, kilogram: MAX_TONNAGE * 1000};
 const MAX_DAY_OF_MONTH = 31;
 
 function getMaxValueBefore(token) {
@@ -38,11 +47,19 @@ function getMaxValueBefore(token) {
 /** Ends a price before the number that runs into it: "38 bin | 24 ton", "elli bin | on beş Mart". */
 function readUpToNextNumber(run, number, nextToken) {
   const maxValue = getMaxValueBefore(nextToken);
-  if (number.value > maxValue) {
+  const isHeavyLoad =
+    number.value <= MAX_LOADS_BY_UNIT[findUnit(nextToken)?.unit];
+  if (number.value > maxValue && !isHeavyLoad) {
     for (let index = 1; index < number.end; index++) {
       const head = readCardinal(run.slice(0, index));
       const tail = readCardinal(run.slice(index, number.end));
+      // A long term is a round number of days, so "yedi yüz elli iki gün" is 750 and 2.
+      const isPlausibleTail =
+        findUnit(nextToken)?.unit !== 'day' ||
+        tail.value < 15 ||
+        tail.value % 5 === 0;
       if (
+        isPlausibleTail &&
         head.value >= 100 &&
         head.value % 10 === 0 &&
         tail.value <= maxValue &&
@@ -97,6 +114,7 @@ function readNumber(tokens, index, language) {
   }
   const {grammaticalCase} = tokens[end - 1];
   const isUncertain =
+    number.isUncertain ||
     !Number.isFinite(number.value) ||
     // "38.500 bin" repeats the thousands.
     (tokens[index].kind === 'digits' &&
@@ -106,9 +124,7 @@ function readNumber(tokens, index, language) {
     (number.scale === 1e6 &&
       number.value % 1000 >= 1 &&
       !findUnit(tokens[end])) ||
-    [tokens[index - 1], tokens[end - 1]].some(
-      token => token?.grammaticalCase === 'distributive',
-    ) ||
+    tokens[index - 1]?.grammaticalCase === 'distributive' ||
     [tokens[index - 1], tokens[end]].some(isMistypedNumeral) ||
     matchPhraseBefore(tokens, index, VAGUE_PREFIXES) +
       matchPhraseAt(tokens, end, VAGUE_SUFFIXES) >
@@ -121,6 +137,7 @@ function readNumber(tokens, index, language) {
     grammaticalCase,
     isUncertain,
     hasOneSeparator,
+    isRateOnly: number.isRateOnly || grammaticalCase === 'distributive',
     end,
   };
 }

@@ -30,6 +30,7 @@ const UNITS_BY_WORD = new Map(
 
 const PREFIX_UNITS = new Map(
   Object.entries({
+    '₺': 'lira',
     try: 'lira',
     tl: 'lira',
     usd: 'foreignCurrency',

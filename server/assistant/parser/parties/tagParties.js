@@ -74,7 +74,10 @@ function isUsedAsCargo(tokens, index) {
 function isPartOfOtherName(tokens, index, match) {
   const previous = tokens[index - 1];
   const next = tokens[match.end];
-  const trade = !match.suffix && findSegmentation(next, TRADE_WORDS);
+  const isFirstName =
+    match.entry.kind === 'driver' && match.firstKeyIndex === 0;
+  const trade =
+    !isFirstName && !match.suffix && findSegmentation(next, TRADE_WORDS);
   const followsFirstName =
     match.firstKeyIndex > 0 &&
     index > 0 &&
@@ -127,9 +130,15 @@ function isPlausibleMatch(tokens, index, match, gazetteer) {
         !isNumeral(tokens[index + 1]))) &&
     token.stem === word &&
     isCapitalized(token);
+  // "Çimentodan 9 bin geldi" names the customer by its trade.
+  const isTradeAsPayer =
+    index === 0 &&
+    TRADE_WORDS.has(word) &&
+    match.grammaticalCase === 'ablative';
   return (
     !isGeneric ||
     isMarkedAsName ||
+    isTradeAsPayer ||
     isOccupation(match) ||
     hasKindCue(tokens, index, match)
   );

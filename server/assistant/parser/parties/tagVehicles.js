@@ -2,6 +2,7 @@
 // so that a plate's digits never become money. `record` is undefined for an unknown or ambiguous plate.
 import {toPlateKey} from '@yolkasa/books/input/identifiers';
 import {foldText} from '@yolkasa/books/text';
+import {isCalendarWord} from '../dates/calendarWords.js';
 import {isNumeral} from '../numbers/numerals.js';
 import {findUnit} from '../numbers/units.js';
 import {isCommonWord} from '../words/commonWords.js';
@@ -19,13 +20,19 @@ const MAX_PLATE_TOKENS = 5;
 const MIN_TYPE_LENGTH = 5;
 
 const VEHICLE_PREFIXES = definePhrases(
-  'plaka(si)?, arac, araba, kamyon, tir, cekici, sonu, bizim, (truck|lorry|vehicle|plate|rig)( (number|is))?, end(ing|s)( (in|with))?',
+  `
+  plaka(si)?, arac, araba, kamyon, tir, cekici, sonu, bizim
+  (truck|lorry|vehicle|plate|rig)( (number|is))?, end(ing|s)( (in|with))?
+`,
 );
 const VEHICLE_SUFFIXES = definePhrases(
-  'plaka*, (nolu|numarali) (arac|araba|kamyon|tir)*, arac(la|in|i)?, araba(yla|nin)?, kamyon(la|un)?, tir(la|in)?, ile, truck, lorry, plate',
+  `
+  plaka*, (nolu|numarali) (arac|araba|kamyon|tir)*, arac(la|in|i)?, araba(yla|nin)?, kamyon(la|un)?
+  tir(la|in)?, ile, truck, lorry, plate
+`,
 );
 const PRICE_PREFIXES = definePhrases(
-  'ton(u|una|unu), basi(na)?, at, x, try, rate, navlun, fiyat*, price',
+  'ton(u|una|unu), basi(na)?, at, x, ₺, rate, navlun, fiyat*, price',
 );
 const PRICE_SUFFIXES = definePhrases(
   '(a|per) (ton|tonne|t), ton basi*, [dt][ae]n',
@@ -74,10 +81,13 @@ function isDistinctivePart(tokens, index, {letters, serial, end}) {
     return false;
   }
   if (!serial) {
-    return (
-      hasCue &&
-      (end > index + 1 || last.stem.startsWith('0') || last.numeral >= 10)
-    );
+    const hasLeadingZero =
+      tokens[index].numeral === 0 ? end > index + 1 : /^0\d$/.test(last.stem);
+    const isDay =
+      isCalendarWord(tokens[end]) || isCalendarWord(tokens[index - 1]);
+    return hasLeadingZero
+      ? !isDay && !tokens[index - 1]?.isDecimalPoint
+      : hasCue && (end > index + 1 || last.numeral >= 10);
   }
   const isPrice =
     matchPhraseBefore(tokens, index, PRICE_PREFIXES) ||

@@ -48,7 +48,7 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 const SYMBOL_WORDS = {
-  '₺': 'try',
+  '₺': '₺',
   $: 'usd',
   '€': 'eur',
   '£': 'gbp',
