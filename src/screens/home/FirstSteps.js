@@ -1,50 +1,64 @@
-// Leads a new business to its first trip.
+// Leads a new business to its first trip, one step at a time.
 import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
-import {ListRow, RECORD_ICONS, RowGroup, SectionHeading} from '~components';
-import useBooks from '~hooks/useBooks';
+import {
+  Button,
+  Card,
+  Column,
+  IconBadge,
+  RECORD_ICONS,
+  Row,
+  SectionHeading,
+  Text,
+} from '~components';
 import {FORM_ROUTES} from '~routes/recordRoutes';
 
 const STEP_TYPES = ['vehicles', 'drivers', 'customers', 'trips'];
 
-const FirstSteps = () => {
+const FirstSteps = ({books}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const books = useBooks();
   const isDone = type => books.list(type).length > 0;
+  const nextType = STEP_TYPES.find(type => !isDone(type));
 
-  if (isDone('trips')) {
-    return null;
-  }
   return (
-    <>
-      <SectionHeading
-        title={t('home.firstSteps')}
-        caption={`${STEP_TYPES.filter(isDone).length}/${STEP_TYPES.length}`}
+    <Card>
+      <Column>
+        <SectionHeading
+          title={t('home.firstSteps')}
+          caption={`${STEP_TYPES.filter(isDone).length}/${STEP_TYPES.length}`}
+        />
+        <Text color="muted">{t(`home.stepHints.${nextType}`)}</Text>
+      </Column>
+      <Row gap="xs" align="flex-start">
+        {STEP_TYPES.map(type => (
+          <Column fill key={type} gap="xs" align="center">
+            {isDone(type) ? (
+              <IconBadge icon={Check} tone="positive" />
+            ) : (
+              <IconBadge
+                icon={RECORD_ICONS[type]}
+                tone={type === nextType ? 'warning' : 'neutral'}
+              />
+            )}
+            <Text
+              variant="tab"
+              color="muted"
+              align="center"
+              maxFontSizeMultiplier={1.15}>
+              {t(
+                isDone(type) ? `home.stepsDone.${type}` : `recordTypes.${type}`,
+              )}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+      <Button
+        label={t(`home.steps.${nextType}`)}
+        onPress={() => navigation.navigate(FORM_ROUTES[nextType])}
       />
-      <RowGroup>
-        {STEP_TYPES.map(type =>
-          isDone(type) ? (
-            <ListRow
-              key={type}
-              icon={Check}
-              tone="positive"
-              title={t(`home.stepsDone.${type}`)}
-            />
-          ) : (
-            <ListRow
-              key={type}
-              hasChevron
-              icon={RECORD_ICONS[type]}
-              tone="warning"
-              title={t(`home.steps.${type}`)}
-              onPress={() => navigation.navigate(FORM_ROUTES[type])}
-            />
-          ),
-        )}
-      </RowGroup>
-    </>
+    </Card>
   );
 };
 

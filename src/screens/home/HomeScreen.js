@@ -1,38 +1,35 @@
-import {getDashboard} from '@yolkasa/books/figures/dashboard';
+import {getHomeSummary} from '@yolkasa/books/figures/homeSummary';
 import Settings from 'lucide-react-native/icons/settings';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  BrandMark,
-  HeaderFigure,
-  HeaderStat,
-  IconButton,
-  Row,
-  Screen,
-  ScreenHeader,
-  ScrollBody,
-} from '~components';
+import {StyleSheet} from 'react-native';
+import {IconButton, Screen, ScrollBody} from '~components';
 import useBooks from '~hooks/useBooks';
-import useFormat from '~hooks/useFormat';
 import useToday from '~hooks/useToday';
+import FloatingMicButton from '~screens/assistant/FloatingMicButton';
 import SyncButton from '~screens/sync/SyncButton';
-import {joinDetails} from '~translations/formatter';
 import BalanceCards from './BalanceCards';
 import FirstSteps from './FirstSteps';
+import HomeHeader from './HomeHeader';
+import ListLinks from './ListLinks';
 import QuickActions from './QuickActions';
+import RecentTrips from './RecentTrips';
+import ToDoList from './ToDoList';
+
+// Lets the last card scroll above the floating mic.
+const MIC_CLEARANCE = 90;
 
 const HomeScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const format = useFormat();
   const books = useBooks();
   const today = useToday();
-  const dashboard = useMemo(() => getDashboard(books, today), [books, today]);
+  const summary = useMemo(() => getHomeSummary(books, today), [books, today]);
+  const hasTrips = books.list('trips').length > 0;
 
   return (
     <Screen>
-      <ScreenHeader
-        title="Yolkasa"
-        leading={<BrandMark size={28} />}
+      <HomeHeader
+        summary={summary}
         actions={
           <>
             <SyncButton />
@@ -42,32 +39,21 @@ const HomeScreen = ({navigation}) => {
               onPress={() => navigation.navigate('Settings')}
             />
           </>
-        }>
-        <HeaderFigure
-          label={joinDetails(t('home.netThisMonth'), format.month(today))}
-          amount={dashboard.net}
-          testID="home-net"
-        />
-        <Row wrap gap="xxl">
-          <HeaderStat
-            label={t('common.income')}
-            amount={dashboard.income}
-            testID="home-income"
-          />
-          <HeaderStat
-            label={t('common.expense')}
-            amount={dashboard.expense}
-            testID="home-expense"
-          />
-        </Row>
-      </ScreenHeader>
-      <ScrollBody>
+        }
+      />
+      <ScrollBody contentStyle={styles.content}>
+        {!hasTrips && <FirstSteps books={books} />}
         <QuickActions />
-        <BalanceCards dashboard={dashboard} />
-        <FirstSteps />
+        <BalanceCards summary={summary} />
+        <ToDoList books={books} summary={summary} />
+        {hasTrips && <RecentTrips books={books} />}
+        <ListLinks />
       </ScrollBody>
+      <FloatingMicButton />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({content: {paddingBottom: MIC_CLEARANCE}});
 
 export default HomeScreen;

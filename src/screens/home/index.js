@@ -1,1 +1,6 @@
-export default {};
+import {PayablesScreen, ReceivablesScreen} from './OpenBalancesScreen';
+
+export default {
+  Payables: PayablesScreen,
+  Receivables: ReceivablesScreen,
+};

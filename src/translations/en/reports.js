@@ -1,1 +1,90 @@
-export default {};
+export default {
+  period: 'Period',
+  groups: {
+    day: 'Day',
+    week: 'Week',
+    month: 'Month',
+  },
+  previous: {
+    day: 'Previous day',
+    week: 'Previous week',
+    month: 'Previous month',
+  },
+  next: {
+    day: 'Next day',
+    week: 'Next week',
+    month: 'Next month',
+  },
+  goToDate: 'Go to a date',
+  showTable: 'Show as a table',
+  showChart: 'Show as a chart',
+  periodSummary: '{{period}}: income {{income}}, expense {{expense}}',
+  axisUnits: {
+    thousand: '₺{{value}}k',
+    million: '₺{{value}}m',
+    billion: '₺{{value}}bn',
+  },
+  net: 'Net',
+  netAmount: 'Net {{amount}}',
+  emptyTitle: 'Nothing in this period',
+  emptyMessage:
+    'Completed trips, fuel and expenses show here. Add one, or choose another period.',
+  vehicleProfit: 'Vehicle profit',
+  vehicleFields: {
+    freight: 'Freight',
+    tripCosts: 'Trip costs',
+    fuel: 'Fuel',
+    costsAndFuel: 'Costs and fuel',
+    profit: 'Profit',
+  },
+  noVehicleActivity: 'No completed trips or fuel in this period.',
+  allVehicles: 'All vehicles',
+  otherVehicles_one: '{{count}} other vehicle',
+  otherVehicles_other: '{{count}} other vehicles',
+  showAllVehicles: 'Show all {{count}} vehicles',
+  netAdjustments: {
+    defaultDriverPay: 'Drivers’ pay per trip',
+    salaries: 'Salaries',
+    otherExpenses: 'Repairs and other expenses',
+    otherTripCosts: 'Costs paid for other trips',
+    costsPaidInOtherPeriods: 'Trip costs paid in another period',
+    otherIncome: 'Other income',
+  },
+  expensesByCategory: 'Expenses by category',
+  topCustomers: 'Top customers',
+  taxes: 'For the accountant',
+  invoiceCount_one: '{{count}} invoice',
+  invoiceCount_other: '{{count}} invoices',
+  taxFields: {
+    net: 'Invoiced, VAT excluded',
+    vat: 'VAT',
+    withheld: 'VAT withheld',
+    vatAfterWithholding: 'VAT after withholding',
+    stopaj: 'Stopaj',
+  },
+  taxesNote:
+    'From the invoices issued in this period. Void invoices and the VAT on your purchases are left out.',
+  noInvoices: 'No invoices were issued in this period.',
+  entryTotal_one: 'Total of {{count}} entry',
+  entryTotal_other: 'Total of {{count}} entries',
+  noEntries: {
+    income: {
+      title: 'No income in this period',
+      message: 'A trip’s freight counts as income once the trip is completed.',
+      action: 'Add a trip',
+    },
+    expense: {
+      title: 'No expenses in this period',
+      message: 'Fuel, trip costs, salaries and other expenses show here.',
+      action: 'Add an expense',
+    },
+  },
+  shareTitle: 'Share report',
+  documentTitles: {
+    day: 'Daily report',
+    week: 'Weekly report',
+    month: 'Monthly report',
+  },
+  documentNote:
+    'Freight excludes VAT and costs are as paid. This is not a tax return.',
+};

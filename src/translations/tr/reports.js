@@ -1,1 +1,91 @@
-export default {};
+export default {
+  period: 'Dönem',
+  groups: {
+    day: 'Gün',
+    week: 'Hafta',
+    month: 'Ay',
+  },
+  previous: {
+    day: 'Önceki gün',
+    week: 'Önceki hafta',
+    month: 'Önceki ay',
+  },
+  next: {
+    day: 'Sonraki gün',
+    week: 'Sonraki hafta',
+    month: 'Sonraki ay',
+  },
+  goToDate: 'Tarihe git',
+  showTable: 'Tabloyu göster',
+  showChart: 'Grafiği göster',
+  periodSummary: '{{period}}: gelir {{income}}, gider {{expense}}',
+  axisUnits: {
+    thousand: '{{value}} bin',
+    million: '{{value}} mn',
+    billion: '{{value}} mlr',
+  },
+  net: 'Net',
+  netAmount: 'Net {{amount}}',
+  emptyTitle: 'Bu dönemde kayıt yok',
+  emptyMessage:
+    'Tamamlanan seferler, yakıt ve giderler burada görünür. Kayıt ekleyin ya da başka bir dönem seçin.',
+  vehicleProfit: 'Araç kârlılığı',
+  vehicleFields: {
+    freight: 'Navlun',
+    tripCosts: 'Sefer masrafı',
+    fuel: 'Yakıt',
+    costsAndFuel: 'Masraf ve yakıt',
+    profit: 'Kâr',
+  },
+  noVehicleActivity: 'Bu dönemde tamamlanan sefer ya da yakıt alımı yok.',
+  allVehicles: 'Tüm araçlar',
+  otherVehicles_one: 'Diğer {{count}} araç',
+  otherVehicles_other: 'Diğer {{count}} araç',
+  showAllVehicles: '{{count}} aracın tümünü göster',
+  netAdjustments: {
+    defaultDriverPay: 'Sefer başı ücretler',
+    salaries: 'Maaşlar',
+    otherExpenses: 'Bakım ve diğer giderler',
+    otherTripCosts: 'Diğer seferlere ödenen',
+    costsPaidInOtherPeriods: 'Başka dönemde ödenen masraf',
+    otherIncome: 'Diğer gelirler',
+  },
+  expensesByCategory: 'Gider dağılımı',
+  topCustomers: 'En çok iş veren müşteriler',
+  taxes: 'Muhasebeci için',
+  invoiceCount_one: '{{count}} fatura',
+  invoiceCount_other: '{{count}} fatura',
+  taxFields: {
+    net: 'Matrah',
+    vat: 'Hesaplanan KDV',
+    withheld: 'KDV tevkifatı',
+    vatAfterWithholding: 'Tevkifat sonrası KDV',
+    stopaj: 'Stopaj',
+  },
+  taxesNote:
+    'Bu dönemde kesilen faturalardan hesaplanır. İptal edilen faturalar ve indirilecek KDV dahil değildir.',
+  noInvoices: 'Bu dönemde fatura kesilmedi.',
+  entryTotal_one: '{{count}} kaydın toplamı',
+  entryTotal_other: '{{count}} kaydın toplamı',
+  noEntries: {
+    income: {
+      title: 'Bu dönemde gelir yok',
+      message: 'Navlun, sefer tamamlanınca gelire yazılır.',
+      action: 'Sefer ekle',
+    },
+    expense: {
+      title: 'Bu dönemde gider yok',
+      message:
+        'Yakıt, sefer masrafları, maaşlar ve diğer giderler burada görünür.',
+      action: 'Gider ekle',
+    },
+  },
+  shareTitle: 'Raporu paylaş',
+  documentTitles: {
+    day: 'Günlük rapor',
+    week: 'Haftalık rapor',
+    month: 'Aylık rapor',
+  },
+  documentNote:
+    'Navlun KDV hariç, masraflar ödendiği tutarla yazılmıştır. Beyanname yerine geçmez.',
+};
