@@ -26,6 +26,16 @@ export const listLinkableFuelEntries = (books, {vehicleId, date, tripId}) =>
     listLinkedTrips(books, entry.id).every(trip => trip.id === tripId),
   );
 
+const listUnlinkedLines = trip =>
+  trip.costs
+    .filter(
+      line =>
+        line.kind === 'fuel' &&
+        !line.fuelEntryId &&
+        (line.paidBy || trip.status !== 'cancelled'),
+    )
+    .map(line => ({trip, line}));
+
 /** Returns [{trip, line}] for the unlinked fuel lines of the vehicle's trips near `date`, closest first. */
 export const listLinkableFuelLines = (books, {vehicleId, date}) =>
   listNearDate(books, 'trips', {vehicleId, date})
@@ -33,30 +43,38 @@ export const listLinkableFuelLines = (books, {vehicleId, date}) =>
       (first, second) =>
         countDaysApart(first, {date}) - countDaysApart(second, {date}),
     )
-    .flatMap(trip =>
-      trip.costs
-        .filter(
-          line =>
-            line.kind === 'fuel' &&
-            !line.fuelEntryId &&
-            (line.paidBy || trip.status !== 'cancelled'),
-        )
-        .map(line => ({trip, line})),
-    );
+    .flatMap(listUnlinkedLines);
+
+/** Returns every {fuelEntry, trip, line} of one vehicle and amount, whatever the days between them. */
+function listEqualAmounts(books, from) {
+  const linesByKey = new Map();
+  const trips = sliceByDate(books.list('trips'), {
+    from: addDays(from, -MATCH_WINDOW_DAYS),
+  });
+  for (const match of trips.flatMap(listUnlinkedLines)) {
+    const key = `${match.trip.vehicleId}/${match.line.amount}`;
+    linesByKey.set(key, [...(linesByKey.get(key) ?? []), match]);
+  }
+  return sliceByDate(books.list('fuel'), {from}).flatMap(fuelEntry => {
+    const matches =
+      linesByKey.get(`${fuelEntry.vehicleId}/${fuelEntry.amount}`) ?? [];
+    return matches.map(match => ({fuelEntry, ...match}));
+  });
+}
 
 /**
  * Returns [{fuelEntry, trip, line}], newest first, for the recent unlinked fuel entries that have a fuel line of
  * the same amount nearby. An entry and a line each appear at most once, and the closest dates pair first.
  */
 export function listDuplicateFuelCosts(books, today) {
-  const candidates = sliceByDate(books.list('fuel'), {
-    from: addDays(today, -DUPLICATE_LOOKBACK_DAYS),
-  })
-    .filter(fuelEntry => listLinkedTrips(books, fuelEntry.id).length === 0)
-    .flatMap(fuelEntry =>
-      listLinkableFuelLines(books, fuelEntry)
-        .filter(({line}) => line.amount === fuelEntry.amount)
-        .map(match => ({fuelEntry, ...match})),
+  const candidates = listEqualAmounts(
+    books,
+    addDays(today, -DUPLICATE_LOOKBACK_DAYS),
+  )
+    .filter(
+      ({fuelEntry, trip}) =>
+        countDaysApart(fuelEntry, trip) <= MATCH_WINDOW_DAYS &&
+        listLinkedTrips(books, fuelEntry.id).length === 0,
     )
     .sort(
       (first, second) =>
