@@ -65,6 +65,7 @@ const ArchivableRow = ({type, record, onPress, ...rowProps}) => {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      rightThreshold={ACTION_WIDTH}
       renderRightActions={renderAction}
       childrenContainerStyle={{backgroundColor: colors.card}}
       onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}

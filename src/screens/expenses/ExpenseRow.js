@@ -17,8 +17,13 @@ const ExpenseRow = ({books, expense}) => {
     <ListRow
       testID="expense-row"
       icon={CATEGORY_ICONS[expense.category]}
-      title={joinDetails(categoryLabel, expense.note)}
-      subtitle={joinDetails(format.day(expense.date), plate, partyName)}
+      title={expense.note ?? categoryLabel}
+      subtitle={joinDetails(
+        format.day(expense.date),
+        expense.note && categoryLabel,
+        plate,
+        partyName,
+      )}
       value={format.money(expense.amount)}
       caption={
         expense.method

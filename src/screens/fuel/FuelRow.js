@@ -1,11 +1,12 @@
 import {getFillFigures} from '@yolkasa/books/figures/fuelConsumption';
+import {getFuelPayer} from '@yolkasa/books/figures/fuelPayments';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, RECORD_ICONS} from '~components';
 import useFormat from '~hooks/useFormat';
 import useOpenRecord from '~hooks/useOpenRecord';
 import {joinDetails} from '~translations/formatter';
-import {describePayment, formatConsumption} from './fuelLabels';
+import {formatConsumption} from './fuelLabels';
 
 const FuelRow = ({books, entry, showsVehicle}) => {
   const {t} = useTranslation();
@@ -26,7 +27,7 @@ const FuelRow = ({books, entry, showsVehicle}) => {
         format.day(entry.date),
         format.litres(entry.litres),
         distance !== null && format.kilometres(distance),
-        describePayment(entry, {books, t}),
+        t(`fuel.payers.${getFuelPayer(entry)}`),
       )}
       value={format.money(entry.amount)}
       caption={

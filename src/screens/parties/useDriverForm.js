@@ -41,7 +41,10 @@ const useDriverForm = () => {
       ...fields,
       monthlySalary: fields.monthlySalary || null,
       perTripPay: fields.perTripPay || null,
-      salaryFrom: (!driver && fields.salaryFrom) || defaultMonth,
+      salaryFrom:
+        fields.salaryFrom === (driver?.salaryFrom ?? null)
+          ? defaultMonth
+          : fields.salaryFrom,
     }),
     toFields,
     confirmSave: refreshStoredMonth,

@@ -52,6 +52,7 @@ const VehicleDetail = ({vehicle, initialRange}) => {
     }),
     [books, vehicleId, range],
   );
+  const hasHistory = books.listBy(logType, 'vehicleId', vehicleId).length > 0;
   const openForm = () => navigation.navigate('VehicleForm', {id: vehicleId});
 
   const summary = (
@@ -115,8 +116,16 @@ const VehicleDetail = ({vehicle, initialRange}) => {
           <EmptyView
             icon={RECORD_ICONS[logType]}
             tone="neutral"
-            title={t(`vehicles.noneInPeriod.${logType}`)}
-            message={t('vehicles.noneInPeriodHint')}
+            title={t(
+              hasHistory
+                ? `vehicles.noneInPeriod.${logType}`
+                : `${logType}.emptyTitle`,
+            )}
+            message={t(
+              hasHistory
+                ? 'vehicles.noneInPeriodHint'
+                : `${logType}.emptyMessage`,
+            )}
           />
         }
       />

@@ -32,21 +32,21 @@ const VehicleDocuments = ({vehicle, onEdit}) => {
         icon={DOCUMENT_ICONS[field]}
         tone={tone}
         title={t(`vehicles.documentNames.${field}`)}
-        subtitle={joinDetails(
-          format.fullDay(date),
-          describeTimeLeft(date, {today, t}),
-        )}
+        subtitle={
+          date
+            ? joinDetails(
+                format.fullDay(date),
+                describeTimeLeft(date, {today, t}),
+              )
+            : t('vehicles.addDocumentDate')
+        }
         subtitleColor={tone}
         onPress={onEdit}
       />
     );
   }
 
-  return (
-    <RowGroup>
-      {DOCUMENT_FIELDS.filter(field => vehicle[field]).map(renderDocument)}
-    </RowGroup>
-  );
+  return <RowGroup>{DOCUMENT_FIELDS.map(renderDocument)}</RowGroup>;
 };
 
 export default VehicleDocuments;

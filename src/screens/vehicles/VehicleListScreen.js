@@ -1,4 +1,6 @@
+import {getPeriod} from '@yolkasa/books/days';
 import {compareByName} from '@yolkasa/books/figures/directory';
+import {getFleetProfit} from '@yolkasa/books/figures/fleetProfit';
 import {listExpiringDocuments} from '@yolkasa/books/figures/vehicleDocuments';
 import Archive from 'lucide-react-native/icons/archive';
 import {useMemo, useState} from 'react';
@@ -8,6 +10,7 @@ import {
   Chip,
   ChipScroller,
   EmptyView,
+  HeaderFigure,
   NoMatchesView,
   RECORD_ICONS,
   Screen,
@@ -21,9 +24,14 @@ import VehicleRow from './VehicleRow';
 const VehicleListScreen = ({navigation}) => {
   const {t} = useTranslation();
   const books = useBooks();
+  const today = useToday();
   const search = useSearch();
   const [isArchiveChosen, setIsArchiveChosen] = useState(false);
-  const expiringDocuments = listExpiringDocuments(books, useToday());
+  const expiringDocuments = listExpiringDocuments(books, today);
+  const fleetProfit = useMemo(
+    () => getFleetProfit(books, getPeriod('month', today)),
+    [books, today],
+  );
   const activeCount = books.listBy('vehicles', 'archived', false).length;
   const archivedCount = books.listBy('vehicles', 'archived', true).length;
   const showsArchive = isArchiveChosen && archivedCount > 0;
@@ -63,8 +71,16 @@ const VehicleListScreen = ({navigation}) => {
         subtitle={activeCount > 0 && t('vehicles.count', {count: activeCount})}
         search={search}
         addLabel={t('vehicles.new')}
-        onAdd={openForm}
-      />
+        onAdd={openForm}>
+        {activeCount > 0 && (
+          <HeaderFigure
+            label={t(
+              fleetProfit < 0 ? 'vehicles.fleetLoss' : 'vehicles.fleetProfit',
+            )}
+            amount={fleetProfit}
+          />
+        )}
+      </ScreenHeader>
       <CardList
         data={vehicles}
         keyExtractor={vehicle => vehicle.id}

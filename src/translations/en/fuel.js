@@ -37,7 +37,7 @@ export default {
     cash: 'Cash',
     card: 'Card',
     driver: '{{name}} paid',
-    supplier: '{{name}}',
+    supplier: 'On account: {{name}}',
   },
   linkTitle: 'Already on a trip?',
   linkHint: 'Tick the trip if this is the same purchase, and it counts once.',
@@ -67,6 +67,6 @@ export default {
     paymentMessage:
       'The fuel log and the trip disagree. The payment you choose stays, and the other is removed.',
     emptyTitle: 'Nothing to link',
-    emptyMessage: 'No recent fill has the same amount as a trip’s fuel cost.',
+    emptyMessage: "No recent fill has the same amount as a trip's fuel cost.",
   },
 };

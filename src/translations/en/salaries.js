@@ -11,11 +11,11 @@ export default {
   deleteTitle: 'Delete this salary?',
   deleteMessage:
     "{{amount}} is removed from your expenses and the driver's ledger. It will not be posted again.",
-  monthlyHint: 'Posted by itself on the first of each month.',
+  monthlyHint: 'Posted automatically on the first of each month.',
   raiseHint: 'A change does not affect the months already posted.',
   nextPosting: 'The next salary posts on {{date}}.',
   next: '{{amount}} · next on {{date}}',
-  notAutomatic: 'None is posted by itself',
+  notAutomatic: 'No automatic salary',
   postedOnSave_one: 'Saving posts {{amount}} now, for {{month}}.',
   postedOnSave_other:
     'Saving posts {{amount}} now, for {{count}} months from {{month}}.',

@@ -32,7 +32,7 @@ export default {
     cash: 'Nakit',
     card: 'Kart',
     driver: '{{name}} ödedi',
-    supplier: '{{name}}',
+    supplier: 'Veresiye: {{name}}',
   },
   linkTitle: 'Sefere de yazıldı mı?',
   linkHint: 'Aynı alımsa seferi işaretleyin; gider bir kez sayılır.',

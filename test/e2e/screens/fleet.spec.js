@@ -1,6 +1,6 @@
 import {addDays} from '@yolkasa/books/days';
 import {MAX_AMOUNT, MAX_LITRES, MAX_ODOMETER} from '@yolkasa/books/limits';
-import {getToday} from '../support/fixtures.js';
+import {expect, getToday} from '../support/fixtures.js';
 import {LONG_NAME, test as base} from '../support/screenAudit.js';
 
 const test = base.extend({
@@ -74,6 +74,9 @@ test('fleet', async ({app, t, auditScreen, openList, demoOwner}) => {
   await app.tap(new RegExp(t('parties.settlement.title')));
   await app.tap(t('parties.settlement.previousMonth'));
   await auditScreen('driver-settlement');
+  const download = app.page.waitForEvent('download');
+  await app.tap(new RegExp(t('common.share'), 'i'));
+  expect((await download).suggestedFilename()).toMatch(/^hasan-kaya-.*\.png$/);
 });
 
 test('fleet of a new business', async ({

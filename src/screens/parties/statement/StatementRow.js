@@ -19,7 +19,8 @@ const StatementRow = ({books, entry, balance, dueDate}) => {
   const dueText = isOverdue
     ? t('common.daysOverdue', {count: countDaysBetween(dueDate, today)})
     : dueDate && t('common.dueOn', {date: format.day(dueDate)});
-  const settledTone = isSettlement ? 'positive' : 'neutral';
+  const moneyTone = entry.recordType === 'payments' ? 'negative' : 'positive';
+  const settledTone = isSettlement ? moneyTone : 'neutral';
 
   return (
     <ListRow
