@@ -57,10 +57,11 @@ export function createRejections({
   /** Returns `entry` and the later changes that make no sense without it. */
   function listDiscardedEntries(entry, entries) {
     const {change, lostVersion} = entry;
-    const isRecordAbsent = !projection.getConfirmedRecord(change);
+    const discardsRecord =
+      change.action === 'create' && !projection.getConfirmedRecord(change);
     const isDiscarded = other =>
       isSameRecord(other, entry) &&
-      (isRecordAbsent || (lostVersion && other.lostVersion === lostVersion));
+      (discardsRecord || (lostVersion && other.lostVersion === lostVersion));
     return [...listDependents(entries, entry).filter(isDiscarded), entry];
   }
 

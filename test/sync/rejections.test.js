@@ -199,6 +199,20 @@ describe('a customer deleted meanwhile', () => {
     });
   });
 
+  test('discarding one edit of the customer keeps the later one', async () => {
+    const {phone, owner, customer} = await createFirm();
+    await phone.updateRecord('customers', customer.id, {termDays: 45});
+    await phone.updateRecord('customers', customer.id, {title: 'Later'});
+    await owner.delete(`/customers/${customer.id}`);
+    const {entryId} = await synchronizeUntilRejected(phone);
+
+    await phone.replica.rejections.discardEntry(entryId);
+
+    expect(phone.listEntries()).toMatchObject([
+      {change: {fields: {title: 'Later'}}},
+    ]);
+  });
+
   test('deleting the customer as well needs no attention', async () => {
     const {phone, owner, customer} = await createFirm();
     await phone.runAction('customers', customer.id, 'delete');

@@ -74,11 +74,13 @@ function resolveRejection({phone, random, audit}) {
     return undefined;
   }
   const {rejections, findRemedy} = phone.replica;
-  const {type, id} = entry.change;
+  const {type, id, action} = entry.change;
   const remedy = findRemedy(entry);
   const recordDiscarded = () =>
     audit.recordDiscarded(
-      phone.listEntries().filter(other => other.change.id === id),
+      action === 'create'
+        ? phone.listEntries().filter(other => other.change.id === id)
+        : [entry],
     );
 
   if (remedy?.kind === 'chooseVersion') {
