@@ -16,6 +16,19 @@ const useSession = () => {
     const request = options =>
       dispatch(sendAuthenticatedRequest(session.token, options));
     const refreshSession = () => dispatch(startSession(session.token));
+
+    async function startMembership(path, body) {
+      try {
+        await request({method: 'POST', path, body});
+      } catch (error) {
+        // An earlier attempt succeeded but its response was lost.
+        if (error.code !== 'alreadyMember') {
+          throw error;
+        }
+      }
+      await refreshSession();
+    }
+
     return {
       session,
       hasExpired,
@@ -28,17 +41,8 @@ const useSession = () => {
       signUp: credentials =>
         dispatch(authenticate('/auth/sign-up', credentials)),
       signOut: () => dispatch(signOut()),
-      async createBusiness(fields) {
-        try {
-          await request({method: 'POST', path: '/business', body: fields});
-        } catch (error) {
-          // An earlier attempt succeeded but its response was lost.
-          if (error.code !== 'alreadyMember') {
-            throw error;
-          }
-        }
-        await refreshSession();
-      },
+      createBusiness: fields => startMembership('/business', fields),
+      joinBusiness: fields => startMembership('/invites/accept', fields),
     };
   }, [dispatch, session, hasExpired]);
 };

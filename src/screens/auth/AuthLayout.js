@@ -1,5 +1,4 @@
 // The frame of the screens before the books open: the brand, one card with a form, and the language choice.
-import {LANGUAGES} from '@yolkasa/books/format';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,12 +9,12 @@ import {
   Column,
   Form,
   FormError,
+  Row,
   Screen,
-  SegmentedControl,
   Text,
   Touchable,
 } from '~components';
-import usePreferences from '~hooks/usePreferences';
+import LanguageControl from '~screens/settings/LanguageControl';
 import {radii, sizes, spacing, useTheme} from '~theme';
 
 const CARD_OVERLAP = 56;
@@ -28,32 +27,56 @@ export const AuthLink = ({prompt, label, onPress}) => (
   </Touchable>
 );
 
-const AuthLayout = ({form, title, submitLabel, footer, children}) => {
+const FullBrand = () => {
+  const {t} = useTranslation();
+  return (
+    <Column align="center" gap="xs" style={styles.fullBrand}>
+      <BrandMark size={64} />
+      <Text variant="hero" color="onHeader">
+        Yolkasa
+      </Text>
+      <Text color="onHeaderMuted" align="center">
+        {t('auth.tagline')}
+      </Text>
+    </Column>
+  );
+};
+
+// Leaves room for the form and its button above the keyboard.
+const CompactBrand = () => (
+  <Row justify="center" style={styles.compactBrand}>
+    <BrandMark size={sizes.badge} />
+    <Text variant="title" color="onHeader">
+      Yolkasa
+    </Text>
+  </Row>
+);
+
+const AuthLayout = ({
+  form,
+  hasFullBrand,
+  title,
+  message,
+  submitLabel,
+  footer,
+  children,
+}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
-  const {language, setPreferences} = usePreferences();
 
   return (
     <Screen>
       <View style={{height: top, backgroundColor: colors.header}} />
       <Form form={form} contentStyle={styles.content}>
-        <Column
-          align="center"
-          gap="xs"
-          style={[styles.brand, {backgroundColor: colors.header}]}>
-          <BrandMark size={64} />
-          <Text variant="hero" color="onHeader">
-            Yolkasa
-          </Text>
-          <Text color="onHeaderMuted" align="center">
-            {t('auth.tagline')}
-          </Text>
-        </Column>
+        <View style={[styles.brand, {backgroundColor: colors.header}]}>
+          {hasFullBrand ? <FullBrand /> : <CompactBrand />}
+        </View>
         <Card style={styles.card}>
           <Text variant="title" role="heading">
             {title}
           </Text>
+          {Boolean(message) && <Text color="muted">{message}</Text>}
           {children}
           <FormError form={form} />
           <Button
@@ -64,15 +87,7 @@ const AuthLayout = ({form, title, submitLabel, footer, children}) => {
         </Card>
         {footer}
         <View style={styles.languages}>
-          <SegmentedControl
-            label={t('common.language')}
-            options={LANGUAGES.map(value => ({
-              value,
-              label: t(`languages.${value}`),
-            }))}
-            value={language}
-            onChange={value => setPreferences({language: value})}
-          />
+          <LanguageControl />
         </View>
       </Form>
     </Screen>
@@ -82,13 +97,14 @@ const AuthLayout = ({form, title, submitLabel, footer, children}) => {
 const styles = StyleSheet.create({
   content: {paddingTop: 0, paddingHorizontal: 0},
   brand: {
-    paddingTop: 56,
     paddingHorizontal: spacing.xl,
-    paddingBottom: CARD_OVERLAP + spacing.xxl,
+    paddingBottom: CARD_OVERLAP,
     marginBottom: -CARD_OVERLAP - spacing.md,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
   },
+  fullBrand: {paddingTop: 56, paddingBottom: spacing.xxl},
+  compactBrand: {paddingVertical: spacing.xl},
   card: {marginHorizontal: spacing.xl, padding: spacing.xl},
   link: {
     minHeight: sizes.touchTarget,

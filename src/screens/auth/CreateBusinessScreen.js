@@ -1,14 +1,17 @@
-import {business, VAT_RATES} from '@yolkasa/books/records/business';
+import {business} from '@yolkasa/books/records/business';
+import Mail from 'lucide-react-native/icons/mail';
 import {useTranslation} from 'react-i18next';
-import {ChoiceField, TaxNumberField, TextField} from '~components';
+import {Column, Notice} from '~components';
 import useForm from '~hooks/useForm';
-import useFormat from '~hooks/useFormat';
 import useSession from '~hooks/useSession';
+import {
+  BusinessIdentityFields,
+  DefaultVatField,
+} from '~screens/settings/BusinessFields';
 import AuthLayout, {AuthLink} from './AuthLayout';
 
-const CreateBusinessScreen = () => {
+const CreateBusinessScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const format = useFormat();
   const {session, createBusiness, signOut} = useSession();
   const form = useForm({
     schema: business.schema,
@@ -22,31 +25,27 @@ const CreateBusinessScreen = () => {
       title={t('auth.businessTitle')}
       submitLabel={t('auth.createBusiness')}
       footer={
-        <AuthLink
-          prompt={session.user.email}
-          label={t('auth.signOut')}
-          onPress={signOut}
-        />
+        <Column>
+          <AuthLink
+            prompt={session.user.email}
+            label={t('auth.signOut')}
+            onPress={signOut}
+          />
+          <AuthLink
+            prompt={t('auth.leavingPrompt')}
+            label={t('settings.deleteAccount.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Column>
       }>
-      <TextField
-        name="name"
-        label={t('auth.businessName')}
-        autoCapitalize="words"
+      <Notice
+        icon={Mail}
+        message={t('auth.invitedPrompt')}
+        actionLabel={t('auth.joinWithCode')}
+        onAction={() => navigation.navigate('JoinBusiness')}
       />
-      <TaxNumberField name="taxNo" />
-      <TextField
-        name="taxOffice"
-        label={t('fields.taxOffice')}
-        autoCapitalize="words"
-      />
-      <ChoiceField
-        name="defaultVat"
-        label={t('fields.defaultVat')}
-        options={VAT_RATES.map(value => ({
-          value,
-          label: format.percent(value),
-        }))}
-      />
+      <BusinessIdentityFields />
+      <DefaultVatField />
     </AuthLayout>
   );
 };

@@ -1,8 +1,10 @@
 import {signInSchema} from '@yolkasa/books/accounts';
 import {useTranslation} from 'react-i18next';
-import {Notice, PasswordField} from '~components';
+import {StyleSheet} from 'react-native';
+import {Notice, PasswordField, Text, Touchable} from '~components';
 import useForm from '~hooks/useForm';
 import useSession from '~hooks/useSession';
+import {sizes, spacing} from '~theme';
 import AuthLayout, {AuthLink} from './AuthLayout';
 import EmailField from './EmailField';
 
@@ -17,6 +19,7 @@ const SignInScreen = ({navigation}) => {
 
   return (
     <AuthLayout
+      hasFullBrand
       form={form}
       title={t('auth.signIn')}
       submitLabel={t('auth.signIn')}
@@ -35,8 +38,24 @@ const SignInScreen = ({navigation}) => {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
+      <Touchable
+        style={styles.forgotLink}
+        onPress={() =>
+          navigation.navigate('ForgotPassword', {email: form.values.email})
+        }>
+        <Text variant="medium">{t('auth.forgotPassword')}</Text>
+      </Touchable>
     </AuthLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  forgotLink: {
+    minHeight: sizes.touchTarget,
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    marginVertical: -spacing.sm,
+  },
+});
 
 export default SignInScreen;

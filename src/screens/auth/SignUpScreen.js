@@ -1,11 +1,10 @@
 import {signUpSchema} from '@yolkasa/books/accounts';
-import {MIN_PASSWORD_LENGTH} from '@yolkasa/books/limits';
 import {useTranslation} from 'react-i18next';
-import {PasswordField} from '~components';
 import useForm from '~hooks/useForm';
 import useSession from '~hooks/useSession';
 import AuthLayout, {AuthLink} from './AuthLayout';
 import EmailField from './EmailField';
+import NewPasswordField from './NewPasswordField';
 
 const SignUpScreen = ({navigation}) => {
   const {t, i18n} = useTranslation();
@@ -18,6 +17,7 @@ const SignUpScreen = ({navigation}) => {
 
   return (
     <AuthLayout
+      hasFullBrand
       form={form}
       title={t('auth.createAccount')}
       submitLabel={t('auth.signUp')}
@@ -29,12 +29,9 @@ const SignUpScreen = ({navigation}) => {
         />
       }>
       <EmailField />
-      <PasswordField
-        isNew
+      <NewPasswordField
         name="password"
         label={t('auth.password')}
-        hint={t('fieldErrors.tooShort', {limit: MIN_PASSWORD_LENGTH})}
-        enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
     </AuthLayout>

@@ -36,4 +36,6 @@ export default {
   speechUnavailable:
     "Speech recognition isn't available right now. You can type instead.",
   serverError: 'The server has a problem. Try again shortly.',
+  networkHint: 'This will load as soon as you are back online.',
+  loadFailed: "Couldn't load this",
 };

@@ -37,4 +37,6 @@ export default {
   speechUnavailable:
     'Ses tanıma şu an kullanılamıyor. Yazarak devam edebilirsiniz.',
   serverError: 'Sunucuda bir sorun var. Az sonra tekrar deneyin.',
+  networkHint: 'Bağlantı gelince kendiliğinden yüklenir.',
+  loadFailed: 'Yüklenemedi',
 };

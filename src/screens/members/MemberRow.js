@@ -1,0 +1,71 @@
+import {toDay} from '@yolkasa/books/days';
+import Crown from 'lucide-react-native/icons/crown';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import {useTranslation} from 'react-i18next';
+import {IconButton, ListRow, Pill} from '~components';
+import useFeedback from '~hooks/useFeedback';
+import useFormat from '~hooks/useFormat';
+import {useMemberActions} from '~hooks/useMembers';
+import useOnlineAction from '~hooks/useOnlineAction';
+import {joinDetails} from '~translations/formatter';
+
+const RemoveButton = ({member: {uid, email}}) => {
+  const {t} = useTranslation();
+  const {showDialog} = useFeedback();
+  const {removeMember} = useMemberActions();
+  const removal = useOnlineAction({
+    action: () => removeMember(uid),
+    successMessage: t('members.removed'),
+    failureTitle: t('members.notRemoved'),
+  });
+
+  async function confirmRemoval() {
+    const isConfirmed = await showDialog({
+      title: t('members.removeTitle'),
+      message: t('members.removeMessage', {email}),
+      actions: [{label: t('members.remove'), value: true, kind: 'danger'}],
+    });
+    if (isConfirmed) {
+      await removal.run();
+    }
+  }
+
+  return (
+    <IconButton
+      icon={UserRoundMinus}
+      kind="secondary"
+      color="negative"
+      label={t('members.removeLabel', {email})}
+      disabled={removal.isRunning}
+      onPress={confirmRemoval}
+    />
+  );
+};
+
+const MemberRow = ({member}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const roleName = t(`members.roles.${member.role}`);
+  return member.role === 'owner' ? (
+    <ListRow
+      icon={Crown}
+      tone="warning"
+      title={member.email}
+      subtitle={roleName}
+      trailing={<Pill label={t('members.you')} />}
+    />
+  ) : (
+    <ListRow
+      icon={UserRound}
+      title={member.email}
+      subtitle={joinDetails(
+        roleName,
+        t('members.joinedOn', {date: format.day(toDay(member.joinedAt))}),
+      )}
+      trailing={<RemoveButton member={member} />}
+    />
+  );
+};
+
+export default MemberRow;
