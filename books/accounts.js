@@ -4,7 +4,6 @@ import {LANGUAGES} from './format.js';
 import {
   createChoiceField,
   emailField,
-  nameField,
   passwordField,
   rejectWithCode,
 } from './validation.js';
@@ -21,12 +20,14 @@ export const MAX_AUTH_REQUESTS_PER_MINUTE = 60;
 /** A pasted code may carry spaces or punctuation: "123 456." is "123456". */
 export const normalizeCode = text => text.replace(/\D/g, '');
 
-const codeField = nameField.custom((text, helpers) => {
-  const code = normalizeCode(text);
-  return code.length === CODE_LENGTH
-    ? code
-    : rejectWithCode(helpers, 'wrongCodeLength', {limit: CODE_LENGTH});
-});
+const codeField = Joi.string()
+  .custom((text, helpers) => {
+    const code = normalizeCode(text);
+    return code.length === CODE_LENGTH
+      ? code
+      : rejectWithCode(helpers, 'wrongCodeLength', {limit: CODE_LENGTH});
+  })
+  .description(`string of ${CODE_LENGTH} digits`);
 
 const languageField = createChoiceField(LANGUAGES);
 

@@ -1,4 +1,5 @@
 // The joi building blocks of every schema, and the mapping from joi's errors to field codes.
+// The descriptions appear in the API reference.
 import Joi from 'joi';
 import {isValidDay} from './days.js';
 import {DomainError} from './errors.js';
@@ -42,23 +43,32 @@ export const longTextField = storableText.trim().max(MAX_NOTE_LENGTH);
 export const passwordField = storableText
   .min(MIN_PASSWORD_LENGTH)
   .max(MAX_PASSWORD_LENGTH);
-export const emailField = nameField.custom(normalizeEmail).email({tlds: false});
+export const emailField = nameField
+  .custom(normalizeEmail)
+  .email({tlds: false})
+  .description('e-mail address');
 export const idField = Joi.string()
   .lowercase()
-  .pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
-export const dayField = Joi.string().custom(
-  (day, helpers) => checkDay(day, helpers) ?? day,
-);
-export const monthField = Joi.string().custom(
-  (month, helpers) => checkDay(`${month}-01`, helpers) ?? month,
-);
-export const integerField = Joi.number().strict().integer();
+  .pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
+  .description('UUID');
+export const dayField = Joi.string()
+  .custom((day, helpers) => checkDay(day, helpers) ?? day)
+  .description('YYYY-MM-DD');
+export const monthField = Joi.string()
+  .custom((month, helpers) => checkDay(`${month}-01`, helpers) ?? month)
+  .description('YYYY-MM');
+export const integerField = Joi.number()
+  .strict()
+  .integer()
+  .description('integer');
 export const odometerField = integerField.min(0).max(MAX_ODOMETER);
-export const signedAmountField = integerField.custom((amount, helpers) =>
-  Math.abs(amount) > MAX_AMOUNT
-    ? rejectWithCode(helpers, 'amountTooLarge', {amount: MAX_AMOUNT})
-    : amount,
-);
+export const signedAmountField = integerField
+  .custom((amount, helpers) =>
+    Math.abs(amount) > MAX_AMOUNT
+      ? rejectWithCode(helpers, 'amountTooLarge', {amount: MAX_AMOUNT})
+      : amount,
+  )
+  .description('kuruş');
 export const amountField = signedAmountField.positive();
 
 export const createDecimalField = (decimals, maximum) =>

@@ -1,4 +1,5 @@
-import {MS_PER_DAY} from '../../../server/accounts/durations.js';
+import {PassThrough} from 'node:stream';
+import {MS_PER_DAY, MS_PER_MINUTE} from '../../../server/accounts/durations.js';
 import {startLongPoll} from '../../support/longPoll.js';
 import {
   createEmail,
@@ -13,6 +14,7 @@ import {
   createWrongCode,
   repeatConcurrently,
 } from '../../support/attempts.js';
+import {waitUntil} from '../../support/waitUntil.js';
 
 const testServer = setUpTestServer();
 const {send, readCode} = testServer;
@@ -169,6 +171,21 @@ describe('members', () => {
     await removeStaff();
 
     expect(await poll.readResponse()).toMatchObject({status: 401});
+  });
+
+  test('removal rejects a write whose body was still arriving', async () => {
+    const body = new PassThrough();
+    const pendingResponse = staff.post('/suppliers', body, {
+      'content-type': 'application/json',
+    });
+    // The server reads the body only after authenticating.
+    body.write('{"title":');
+    await waitUntil(() => body.readableLength === 0);
+    await removeStaff();
+    testServer.advanceTime(MS_PER_MINUTE);
+    body.end('"Usta Oto"}');
+
+    expect((await pendingResponse).status).toBe(401);
   });
 
   test('a removed member signs in without a business', async () => {
