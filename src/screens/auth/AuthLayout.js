@@ -61,7 +61,6 @@ const AuthLayout = ({
   footer,
   children,
 }) => {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
 

@@ -49,6 +49,7 @@ function createBodies({user: {email}, validFields}) {
     'POST /v1/invites': {email: createEmail()},
     'POST /v1/invites/accept': {code: '123456'},
     'POST /v1/trips/:id/complete': {date: TODAY},
+    'POST /v1/changes/unknown-versions': {versions: []},
     'POST /v1/assistant/turns': TURN_FIELDS,
   };
   for (const [type, fields] of Object.entries(validFields)) {
