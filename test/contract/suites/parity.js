@@ -22,6 +22,7 @@ const listQuestions = books => [
   'how much cash do we have',
   'what are our receivables',
   'what are our payables',
+  'how much does Nobody Holding owe us',
   'which truck made the most money last month',
   `how much does ${books.list('customers')[0].title} owe us`,
 ];
