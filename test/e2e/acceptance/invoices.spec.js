@@ -11,7 +11,8 @@ test('check 3: a ₺10,000 trip is invoiced for ₺11,600 within four taps', asy
 }) => {
   await firm.createCompletedTrip({tonnage: 24.5});
   await app.openAs(owner);
-  await app.tapTab('Trips');
+  await app.tap(/^1 trip not invoiced/);
+  await expect(app.getTestId('uninvoiced-total')).toHaveText('₺10,000.00');
   await app.tap('Invoice');
   await expect(app.getTestId('invoice-net')).toHaveText('₺10,000.00');
   await expect(app.getTestId('invoice-vat')).toHaveText('₺2,000.00');
