@@ -23,6 +23,9 @@ const useRecordGesture = recorder => {
     recorder.startRecording();
   }
 
+  const toggleRecording = () =>
+    mode === 'idle' ? startRecording('handsFree') : recorder.finishRecording();
+
   const handlers = {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
@@ -55,12 +58,10 @@ const useRecordGesture = recorder => {
       }
     },
 
-    // A screen reader's double tap sends this action and no touch.
+    // A screen reader's double tap is an action on Android and an accessibility tap on iOS.
     accessibilityActions: [{name: 'activate'}],
-    onAccessibilityAction: () =>
-      mode === 'idle'
-        ? startRecording('handsFree')
-        : recorder.finishRecording(),
+    onAccessibilityAction: toggleRecording,
+    onAccessibilityTap: toggleRecording,
   };
 
   return {mode, handlers};
