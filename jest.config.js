@@ -1,3 +1,16 @@
+// For React Native, these packages publish ES modules, JSX or TypeScript.
+const UNCOMPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'gifted-charts-core',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'uuid',
+];
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -15,6 +28,17 @@ module.exports = {
       transformIgnorePatterns: ['node_modules/(?!cookie/)'],
       globalSetup: './test/support/createTestDatabase.js',
       globalTeardown: './test/support/dropTestDatabase.js',
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/native/**/*.test.js'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['./test/native/setUpLibraries.js'],
+      transform: {'\\.mjs$': 'babel-jest'},
+      transformIgnorePatterns: [
+        `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+      ],
     },
   ],
 };
