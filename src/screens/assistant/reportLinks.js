@@ -24,8 +24,8 @@ function getReportsLink({from, to}) {
 const METRIC_LINKS = {
   cash: getTabLink('cash', 'Cash'),
   collections: getTabLink('customers', 'Customers'),
-  receivables: getTabLink('customers', 'Customers'),
-  payables: {labelKey: 'suppliers', route: ['Suppliers']},
+  receivables: {labelKey: 'receivables', route: ['Receivables']},
+  payables: {labelKey: 'payables', route: ['Payables']},
   driverBalance: {labelKey: 'drivers', route: ['Drivers']},
   fuel: {labelKey: 'fuel', route: ['Fuel']},
 };

@@ -48,9 +48,10 @@ export default {
     customers: 'Open customers',
     drivers: 'Open drivers',
     fuel: 'Open the fuel log',
+    payables: 'Open payables',
+    receivables: 'Open receivables',
     reports: 'Open reports',
     statement: 'Open the statement',
-    suppliers: 'Open suppliers',
     vehicle: 'Open the vehicle',
   },
 };

@@ -47,9 +47,10 @@ export default {
     customers: 'Müşterileri aç',
     drivers: 'Şoförleri aç',
     fuel: 'Yakıt kayıtlarını aç',
+    payables: 'Borçları aç',
+    receivables: 'Alacakları aç',
     reports: 'Raporları aç',
     statement: 'Ekstreyi aç',
-    suppliers: 'Tedarikçileri aç',
     vehicle: 'Aracı aç',
   },
 };
