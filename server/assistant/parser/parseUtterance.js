@@ -1,6 +1,6 @@
 // The assistant's parser. It is pure and imports nothing from Node.
 // Each pass replaces the words that it recognizes with typed tokens; the intent is read from the result.
-import {applyCorrections} from './corrections.js';
+import {applyCorrections} from './corrections/applyCorrections.js';
 import {tagDates} from './dates/tagDates.js';
 import {readIntent} from './intents/readIntent.js';
 import {createGazetteer} from './locations/gazetteer.js';

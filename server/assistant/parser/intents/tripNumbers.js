@@ -5,8 +5,7 @@ import {isWeight} from '../numbers/units.js';
 import {
   containsPhrase,
   definePhrases,
-  matchPhraseAt,
-  matchPhraseBefore,
+  hasAdjacentPhrase,
 } from '../words/phrases.js';
 import {replaceSpans} from '../words/spans.js';
 import {isRate, isTotal} from './tripPrice.js';
@@ -40,11 +39,9 @@ const CUES = {
   },
 };
 
-const hasCue = (tokens, index, {grammaticalCase, before, after}) =>
-  tokens[index].grammaticalCase === grammaticalCase ||
-  matchPhraseBefore(tokens, index, before) +
-    matchPhraseAt(tokens, index + 1, after) >
-    0;
+const hasCue = (tokens, index, cue) =>
+  tokens[index].grammaticalCase === cue.grammaticalCase ||
+  hasAdjacentPhrase(tokens, cue, index);
 
 const isUnlabelledSum = token => !token.role && isAmountCandidate(token);
 const isPrice = token =>

@@ -1,6 +1,7 @@
 // Decides which location is the origin and which the destination.
 import {
   definePhrases,
+  hasAdjacentPhrase,
   matchPhraseAt,
   matchPhraseBefore,
 } from '../words/phrases.js';
@@ -42,9 +43,7 @@ const TRIP_NOUNS = definePhrases(
 );
 
 function findEndpoint(tokens, index) {
-  const hasCue = ({before, after}) =>
-    matchPhraseBefore(tokens, index, before) ||
-    matchPhraseAt(tokens, index + 1, after);
+  const hasCue = cue => hasAdjacentPhrase(tokens, cue, index);
   // "Aliağa'ya, oradan Kayseri'ye": the load starts where the first leg ends.
   const nextIndex = tokens.findIndex(
     (token, position) => position > index && token.kind === 'location',

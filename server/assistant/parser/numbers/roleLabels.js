@@ -17,6 +17,11 @@ const BOTH_SIDES = ['right', 'left'];
 
 export const ROLE_LABELS = [
   {
+    role: 'odometer',
+    sides: ['right'],
+    phrases: '(kilometre|km)(?! basi), odometer, mileage',
+  },
+  {
     role: 'reference',
     sides: ['right'],
     phrases: `
@@ -137,7 +142,8 @@ export const ROLE_LABELS = [
   {
     role: 'adjustment',
     sides: ['left'],
-    phrases: 'eksik, fazla, haric, disinda, short, less, extra, too much',
+    phrases:
+      'eksik, fazla, haric, disinda, short, less, extra, too much, more than',
   },
   {
     role: 'adjustment',

@@ -11,7 +11,7 @@ import {isMonetary, isWeight} from './units.js';
 export const WEIGHT_ROLES = ['gross', 'tare', 'net', 'weight', 'weighing'];
 
 const LINKS_TO_RIGHT = definePhrases(`
-  (is|was|of|at|will be|came to|comes to|costs?|were)( (about|around))?, about, around
+  (is|was|of|at|will be|came to|comes to|costs?|were)( (about|around|now))?, about, around
   da, de, ise, olarak, yaklasik, yine, gene, sey, ee+, tam, icin, parasi, ucreti, bedeli, fiyati
 `);
 const LINKS_TO_LEFT = definePhrases('(for|on|of|in|worth of)( the)?, da, de');

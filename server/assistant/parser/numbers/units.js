@@ -46,6 +46,8 @@ const SUBUNITS = {
   tonne: {subunit: 'kilogram', ratio: 1000},
 };
 
+const COMMON_KURUS_VALUES = [50, 75];
+
 const NATIONALITY = definePhrases(
   'turk, turkish, metric, us(?= dollar), amerikan',
 );
@@ -114,10 +116,16 @@ function readCompoundQuantity(tokens, index) {
   const {subunit, ratio} = SUBUNITS[quantity.unit ?? 'lira'] ?? {};
   const partIndex = skipPhrase(tokens, index + 1, CONJUNCTION);
   const part = tokens[partIndex];
+  // "912 lira 50" omits the word kuruş.
+  const isBareKurus =
+    quantity.unit === 'lira' &&
+    partIndex === index + 1 &&
+    !part?.unit &&
+    COMMON_KURUS_VALUES.includes(part?.value);
   const isCompound =
     quantity.kind === 'number' &&
     subunit &&
-    part?.unit === subunit &&
+    (part?.unit === subunit || isBareKurus) &&
     part.value < ratio;
   return (
     isCompound && {

@@ -5,7 +5,7 @@ import {isNumeral} from '../numbers/numerals.js';
 import {isCommonWord} from '../words/commonWords.js';
 import {
   definePhrases,
-  matchPhraseAt,
+  hasAdjacentPhrase,
   matchPhraseBefore,
   splitWords,
 } from '../words/phrases.js';
@@ -38,7 +38,7 @@ const KIND_CUES = {
       'sofor(u|umuz)?( de)?, surucu, kaptan, driver( is)?, driven by',
     ),
     after: definePhrases(
-      'usta*, kaptan*, abi*, gotursun, (is )?driving, drives, drove',
+      'usta*, kaptan*, abi*, gotursun, gitsin, (is )?driving, drives, drove',
     ),
   },
 };
@@ -48,12 +48,8 @@ const BENEFICIARY_CUE = {
   after: definePhrases('icin, adina, ile'),
 };
 
-const hasCue = (tokens, index, match, {before, after}) =>
-  matchPhraseBefore(tokens, index, before) +
-    matchPhraseAt(tokens, match.end, after) >
-  0;
 const hasKindCue = (tokens, index, match) =>
-  hasCue(tokens, index, match, KIND_CUES[match.entry.kind]);
+  hasAdjacentPhrase(tokens, KIND_CUES[match.entry.kind], index, match.end);
 const isOccupation = ({suffix}) => /^c[iu]/.test(suffix);
 
 /** A capital in the middle of a sentence marks a name, unless the word follows a weight. */
@@ -189,7 +185,12 @@ function readParty(tokens, index, {readingsByIndex, entries, gazetteer}) {
     hasKindCue(tokens, index, match) ||
     isOccupation(match) ||
     /l[ae]r$/.test(tokens[index].text);
-  const isBeneficiary = hasCue(tokens, index, match, BENEFICIARY_CUE);
+  const isBeneficiary = hasAdjacentPhrase(
+    tokens,
+    BENEFICIARY_CUE,
+    index,
+    match.end,
+  );
   const party = {
     kind: match.entry.kind,
     record: getUniqueValue(matches.map(({entry}) => entry.record)),

@@ -54,7 +54,7 @@ function toPlateEntry(record) {
 function isWrittenAsLetters(token) {
   return (
     token.kind === 'word' &&
-    token.raw === token.raw.toUpperCase() &&
+    (token.raw === token.raw.toUpperCase() || !/[aeiou]/.test(token.stem)) &&
     !isCommonWord(token) &&
     !findUnit(token) &&
     !isNumeral(token)

@@ -6,6 +6,7 @@ const FUNCTION_WORDS = new Set(
   splitWords(`
   a an the and or but so to from for of in on at by with via per as is are was were be been it its this that
   these there here then than i we us our my me you your he she they them their him his her im ive weve lets
+  theres heres thats
   ok okay please hey hi hello yes no not um uh er well just also now again back up down out off over into
   all new another one add log record enter put create book save note make do did does has have had can will
   go goes went gone take takes took drive drives drove run runs ran get got bring brought carry haul deliver

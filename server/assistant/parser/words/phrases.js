@@ -53,3 +53,13 @@ export function matchPhraseBefore(tokens, index, phrases) {
 /** Returns the index after the optional phrase at `index`. */
 export const skipPhrase = (tokens, index, phrases) =>
   index + matchPhraseAt(tokens, index, phrases);
+
+/** Whether a phrase of `before` precedes the tokens from `start` to `end`, or a phrase of `after` follows them. */
+export const hasAdjacentPhrase = (
+  tokens,
+  {before, after},
+  start,
+  end = start + 1,
+) =>
+  matchPhraseBefore(tokens, start, before) > 0 ||
+  matchPhraseAt(tokens, end, after) > 0;
