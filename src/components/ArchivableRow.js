@@ -54,11 +54,15 @@ const ArchivableRow = ({type, record, onPress, ...rowProps}) => {
     </View>
   );
 
+  const endSwipe = () => {
+    isSwipingRef.current = false;
+  };
+
   const archiveAfterSwipe = async () => {
     await archiveRecord(type, record.id);
     // The list reuses this component for another record.
     swipeableRef.current?.reset();
-    isSwipingRef.current = false;
+    endSwipe();
   };
 
   return (
@@ -69,10 +73,12 @@ const ArchivableRow = ({type, record, onPress, ...rowProps}) => {
       renderRightActions={renderAction}
       childrenContainerStyle={{backgroundColor: colors.card}}
       onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
+      onSwipeableClose={endSwipe}
       onSwipeableOpen={archiveAfterSwipe}>
       <ListRow
         {...rowProps}
+        // A swipe that the system cancels reports no close, which would leave the row ignoring taps.
+        onTouchStart={endSwipe}
         onPress={() => !isSwipingRef.current && onPress()}
       />
     </Swipeable>
