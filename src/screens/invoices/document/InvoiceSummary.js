@@ -1,6 +1,7 @@
 // The end of the shared invoice: the totals in the statutory order, the payable in words, and the IBAN.
 import {spellAmount} from '@yolkasa/books/amountInWords';
 import {getTotalWithVat} from '@yolkasa/books/figures/invoiceTotals';
+import {formatIban} from '@yolkasa/books/input/iban';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Column, DocumentText, Row} from '~components';
@@ -75,7 +76,7 @@ const InvoiceSummary = ({invoice}) => {
           })}
         </DocumentText>
         {seller.iban && (
-          <DocumentText>{`${t('fields.iban')}: ${seller.iban}`}</DocumentText>
+          <DocumentText>{`${t('fields.iban')}: ${formatIban(seller.iban)}`}</DocumentText>
         )}
       </Column>
     </>
