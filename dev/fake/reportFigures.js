@@ -57,7 +57,9 @@ const READERS = {
       .entries.filter(entry => entry.category === 'fuel'),
   ),
   collections: createTotalReader(books =>
-    books.listBy('collections', 'partyType', 'customer'),
+    books
+      .listBy('collections', 'partyType', 'customer')
+      .filter(collection => collection.chequeStatus !== 'bounced'),
   ),
   net: (books, {range}) => getIncomeAndExpense(books, range),
   cash: readCash,

@@ -25,6 +25,20 @@ export function defineAssistantTests(backend) {
     expectFieldError(await postTurn('a'.repeat(1001)), 'text', 'tooLong');
   });
 
+  test('the amount collected omits bounced cheques and write-offs', async () => {
+    await firm.createRecord('collections', {amount: 70_000});
+    await firm.createRecord('collections', {
+      method: 'cheque',
+      chequeStatus: 'bounced',
+    });
+    await firm.createRecord('expenses', {
+      ...firm.getPartyFields('customer'),
+      category: 'writeOff',
+    });
+    const {body} = await postTurn('how much did we collect this month');
+    expect(body.payload.answer).toContain('₺700.00');
+  });
+
   test('a turn creates at most one record', async () => {
     const turnId = await proposeTrip();
     await firm.createRecord('trips', {turnId});
