@@ -16,9 +16,7 @@ const EditedField = ({label, oldText, newText}) => {
       accessible
       role="group"
       aria-label={t('history.fieldEdit', {label, oldText, newText})}>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
+      <Text variant="label">{label}</Text>
       <Row wrap gap="xs">
         <Text variant="caption" color="muted">
           {oldText}
