@@ -1,5 +1,6 @@
 // The pinned input: a text field with a send button, or the microphone with its recording state.
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {BottomBar, Row, Touchable} from '~components';
@@ -21,6 +22,14 @@ const Composer = ({request}) => {
   const recorder = useRecorder(request.sendCommand);
   const gesture = useRecordGesture(recorder);
   const hasText = text.trim() !== '';
+  const {cancelRecording} = recorder;
+
+  // One command is sent at a time, so an example or a retry replaces a hands-free recording.
+  useEffect(() => {
+    if (request.isPending) {
+      cancelRecording();
+    }
+  }, [request.isPending, cancelRecording]);
 
   function sendText() {
     if (hasText) {
