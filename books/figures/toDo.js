@@ -1,9 +1,9 @@
 // The records that wait for the user's action.
-import {addDays, countDaysBetween} from '../days.js';
+import {addDays} from '../days.js';
 import {sumAmounts} from '../money.js';
 import {getCheques} from './cheques.js';
 import {listDuplicateFuelCosts} from './fuelMatches.js';
-import {getUninvoicedTrips} from './uninvoicedTrips.js';
+import {getTripAge, getUninvoicedTrips} from './uninvoicedTrips.js';
 import {listExpiringDocuments} from './vehicleDocuments.js';
 
 const CHEQUE_WARNING_DAYS = 7;
@@ -14,7 +14,7 @@ function summarizeUninvoicedTrips(books, today) {
   return {
     count: trips.length,
     total,
-    oldestAgeDays: countDaysBetween(oldestDate, today),
+    oldestAgeDays: getTripAge({date: oldestDate}, today).dayCount,
   };
 }
 

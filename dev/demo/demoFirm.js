@@ -7,7 +7,7 @@ export const BUSINESS = {
   invoicePrefix: 'GDZ',
   address: 'Nakliyeciler Sitesi No: 12, Bornova / İzmir',
   phone: '0232 000 00 00',
-  iban: 'TR00 0000 0000 0000 0000 0000 00',
+  iban: 'TR47 0000 0000 0000 0000 0000 00',
 };
 
 export const VEHICLES = [

@@ -1,17 +1,15 @@
 // The server's write path: one transaction for each change.
 import {randomUUID} from 'node:crypto';
 import {applyChange} from '@yolkasa/books/changes/applyChange';
+import {getCommitTimes} from '@yolkasa/books/changes/commitTimes';
 import {runRuleAsync} from '@yolkasa/books/changes/queries';
-import {addDays, toDay} from '@yolkasa/books/days';
+import {toDay} from '@yolkasa/books/days';
 import {DomainError} from '@yolkasa/books/errors';
 import {confirmTurn} from '../assistant/turnRepository.js';
 import {lockBusiness} from '../business/businessRepository.js';
 import {appendToChangeLog} from './changeLog.js';
 import {createSqlReader} from './sqlReader.js';
 import {storeWrite} from './storeWrite.js';
-
-// A phone's clock may be wrong, so the server accepts dates up to tomorrow.
-const CLOCK_TOLERANCE_DAYS = 1;
 
 async function findStoredResult({db, businessId}, {key, requestHash}) {
   const stored = await db('idempotencyKeys').where({businessId, key}).first();
@@ -65,21 +63,19 @@ export function commitChange(
 ) {
   return db.transaction(async transaction => {
     const scope = {db: transaction, businessId};
-    const today = toDay(clock.now());
-    const locked = await lockBusiness(transaction, businessId, today);
+    const timestamp = clock.now();
+    const locked = await lockBusiness(
+      transaction,
+      businessId,
+      toDay(timestamp),
+    );
     const storedResult =
       idempotency && (await findStoredResult(scope, idempotency));
     if (storedResult) {
       return storedResult;
     }
-    // Strictly increasing, so that rows entered within one millisecond keep their order.
-    const now = new Date(
-      Math.max(clock.now(), Date.parse(locked.changedAt) + 1),
-    ).toISOString();
     const context = {
-      today,
-      latestDay: addDays(today, CLOCK_TOLERANCE_DAYS),
-      now,
+      ...getCommitTimes(timestamp, locked.changedAt),
       userId,
       role,
       createId: randomUUID,

@@ -9,7 +9,7 @@ import Text from './Text';
 const KURUS_SCALE = 0.62;
 
 // A generous average glyph width of an amount in Poppins Bold.
-const CHARACTER_WIDTH_EM = 0.63;
+const CHARACTER_WIDTH_EM = 0.68;
 
 export const Money = ({amount, signed, variant = 'strong', ...props}) => {
   const {i18n} = useTranslation();

@@ -13,6 +13,7 @@ import Text from './Text';
 
 const ROW_HEIGHT = 57;
 const MAX_VISIBLE_ROWS = 7.5;
+const MAX_UNSEARCHED_OPTIONS = 11;
 
 /** `options` is [{value, label, detail?, icon?}]. With `onAdd(query)`, the sheet also searches and offers "Add new". */
 const PickerSheet = ({title, options, value, onSelect, onAdd, onClose}) => {
@@ -21,6 +22,7 @@ const PickerSheet = ({title, options, value, onSelect, onAdd, onClose}) => {
   const matches = matcher
     ? options.filter(option => matcher([option.label, option.detail]))
     : options;
+  const hasSearch = options.length > (onAdd ? 0 : MAX_UNSEARCHED_OPTIONS);
   const listHeight =
     Math.min(Math.max(options.length, 1), MAX_VISIBLE_ROWS) * ROW_HEIGHT;
 
@@ -51,7 +53,7 @@ const PickerSheet = ({title, options, value, onSelect, onAdd, onClose}) => {
           />
         )
       }>
-      {onAdd && options.length > 0 && (
+      {hasSearch && (
         <View style={styles.search}>
           <SearchInput value={query} onChangeText={setQuery} />
         </View>

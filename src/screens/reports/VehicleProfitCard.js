@@ -18,7 +18,12 @@ const VehicleProfitCard = ({report, range}) => {
         <Text color="muted">{t('reports.noVehicleActivity')}</Text>
       )}
       {topVehicles.map(row => (
-        <VehicleProfitRow key={row.vehicleId} row={row} barScale={barScale} />
+        <VehicleProfitRow
+          key={row.vehicleId}
+          row={row}
+          range={range}
+          barScale={barScale}
+        />
       ))}
       {otherVehicles.count > 0 && (
         <>

@@ -1,6 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import useFormat from '~hooks/useFormat';
-import useOpenRecord from '~hooks/useOpenRecord';
 import ReportRow from './ReportRow';
 
 /** Returns the profit or loss that fills a whole bar. */
@@ -8,10 +8,10 @@ export const getBarScale = rows =>
   Math.max(1, ...rows.map(row => Math.abs(row.profit)));
 
 /** `row` comes from listVehicleRows. */
-const VehicleProfitRow = ({row, barScale, style}) => {
+const VehicleProfitRow = ({row, range, barScale, style}) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const openRecord = useOpenRecord();
+  const navigation = useNavigation();
   const isLoss = row.profit < 0;
   return (
     <ReportRow
@@ -28,7 +28,9 @@ const VehicleProfitRow = ({row, barScale, style}) => {
           `${t(`reports.vehicleFields.${field}`)} ${format.money(row[field])}`,
       )}
       style={style}
-      onPress={() => openRecord('vehicles', row.vehicleId)}
+      onPress={() =>
+        navigation.navigate('VehicleDetail', {id: row.vehicleId, range})
+      }
     />
   );
 };

@@ -38,7 +38,12 @@ const VehicleProfitsScreen = ({route: {params: range}}) => {
         data={rows}
         keyExtractor={row => row.vehicleId}
         renderRow={row => (
-          <VehicleProfitRow row={row} barScale={barScale} style={styles.row} />
+          <VehicleProfitRow
+            row={row}
+            range={range}
+            barScale={barScale}
+            style={styles.row}
+          />
         )}
       />
     </Screen>
