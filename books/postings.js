@@ -16,7 +16,7 @@ export function listLedgerEntries(type, record) {
     .filter(posting => posting.amount !== 0)
     .map((posting, position) => ({
       date: posting.date ?? record.date,
-      enteredAt: record.enteredAt,
+      enteredAt: posting.enteredAt ?? record.enteredAt,
       sourceId: record.id,
       position,
       recordType: type,

@@ -32,6 +32,10 @@ function parseEditedLines(definition, {fields, base}) {
   return {fields: validFields, base: validBase};
 }
 
+// A phone whose clock runs fast must not sort its rows after those entered later.
+const getEntryTime = ({enteredAt}, {now}) =>
+  enteredAt < now ? enteredAt : now;
+
 /** Runs the checks that every saved record passes, and returns its write followed by the dependent writes. */
 function* saveRecord(definition, draft, previous, context) {
   yield* assertReferencesExist(definition, draft);
@@ -57,8 +61,7 @@ function* createRecord(definition, change, context) {
     id: change.id,
     ...fields,
     ...definition.initialState,
-    // A phone whose clock runs fast must not sort its rows after those entered later.
-    enteredAt: change.enteredAt < context.now ? change.enteredAt : context.now,
+    enteredAt: getEntryTime(change, context),
     createdBy: context.userId,
     ...(change.turnId && {turnId: change.turnId}),
   };
@@ -109,7 +112,10 @@ function* deleteRecord(definition, current) {
 
 function* changeExistingRecord(definition, current, change, context) {
   if (change.action === 'update') {
-    return yield* updateRecord(definition, current, change, context);
+    return yield* updateRecord(definition, current, change, {
+      ...context,
+      now: getEntryTime(change, context),
+    });
   }
   if (change.action === 'delete') {
     return yield* deleteRecord(definition, current);

@@ -21,7 +21,10 @@ export const timestampField = Joi.string()
 
 // The keys of a request body that describe the change and are not fields of the record.
 const emptyEnvelope = Joi.object({}).unknown();
-const updateEnvelope = emptyEnvelope.keys({base: Joi.object().empty(null)});
+const updateEnvelope = emptyEnvelope.keys({
+  base: Joi.object().empty(null),
+  editedAt: makeOptional(timestampField),
+});
 const createEnvelope = emptyEnvelope.keys({
   id: makeOptional(idField),
   enteredAt: makeOptional(timestampField),
@@ -54,7 +57,10 @@ export function getChangeRoute({type, id, action}) {
 
 export function toRequest(change) {
   const {id, action, fields, base, enteredAt, turnId} = change;
-  const envelope = action === 'create' ? {id, enteredAt, turnId} : {base};
+  const envelope = {
+    create: {id, enteredAt, turnId},
+    update: {base, editedAt: enteredAt},
+  }[action];
   return {
     ...getChangeRoute(change),
     body: action === 'delete' ? undefined : {...fields, ...envelope},
@@ -80,8 +86,8 @@ export function parseChangeRequest({type, id, action, body}, createId) {
     };
   }
   if (action === 'update') {
-    const {base, ...fields} = parseFields(updateEnvelope, body);
-    return {type, id, action, fields, base};
+    const {base, editedAt, ...fields} = parseFields(updateEnvelope, body);
+    return {type, id, action, fields, base, enteredAt: editedAt};
   }
   return {type, id, action, fields: parseFields(emptyEnvelope, body)};
 }

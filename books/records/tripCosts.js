@@ -79,3 +79,15 @@ export function* resolveCostLines(trip, previous, context) {
   }
   return lines;
 }
+
+/** Maps the id of each line that an edit marked as paid to the time of that edit, which orders it within its day. */
+export function getCostEntryTimes(lines, previous, now) {
+  const getEntryTime = ({id}) =>
+    previous.costs.some(line => line.id === id && line.paidBy)
+      ? previous.costEnteredAt[id]
+      : now;
+  const paidLines = previous ? lines.filter(line => line.paidBy) : [];
+  return Object.fromEntries(
+    paidLines.filter(getEntryTime).map(line => [line.id, getEntryTime(line)]),
+  );
+}

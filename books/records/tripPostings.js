@@ -50,6 +50,7 @@ function listLinePostings(trip, line) {
     category,
     date,
     note,
+    enteredAt: trip.costEnteredAt[line.id],
     vehicleId: trip.vehicleId,
     ...payer,
   });

@@ -13,7 +13,11 @@ import {
 } from '../validation.js';
 import {defineRecordType} from './defineRecordType.js';
 import {tripActions} from './tripActions.js';
-import {costLinesField, resolveCostLines} from './tripCosts.js';
+import {
+  costLinesField,
+  getCostEntryTimes,
+  resolveCostLines,
+} from './tripCosts.js';
 import {isTripEarned, listTripPostings} from './tripPostings.js';
 
 const INVOICED_LOCKED_FIELDS = [
@@ -87,7 +91,14 @@ export const trips = defineRecordType({
     }
     const costs = yield* resolveCostLines(trip, previous, context);
     const driverPay = yield* resolveDriverPay(trip, previous);
-    return {record: {...trip, costs, driverPay}};
+    return {
+      record: {
+        ...trip,
+        costs,
+        driverPay,
+        costEnteredAt: getCostEntryTimes(costs, previous, context.now),
+      },
+    };
   },
 
   *prepareDelete(trip) {

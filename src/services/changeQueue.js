@@ -13,10 +13,11 @@ export function createChangeQueue({outbox, projection, clock, createId}) {
 
   /** Returns {record, entry}, or throws a DomainError. `entry` is null when the change has no effect. */
   function prepareEntry(input) {
-    const change =
-      input.action === 'create'
-        ? {...input, id: input.id ?? createId(), enteredAt: createEnteredAt()}
-        : input;
+    const change = {
+      ...input,
+      id: input.id ?? createId(),
+      enteredAt: createEnteredAt(),
+    };
     const queuedAt = getTimestamp();
     const books = projection.getSnapshot();
     const previous = books.get(change.type, change.id);

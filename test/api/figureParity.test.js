@@ -50,6 +50,7 @@ describe.each([1, 2, 3, 4])('the history of seed %i', seed => {
   test('gives the same records', async () => {
     const removeMetadata = ({
       enteredAt,
+      costEnteredAt,
       createdBy,
       createdRevision,
       ...record

@@ -61,3 +61,15 @@ test('a short count is an outflow of the difference', () => {
     reason: 'other',
   });
 });
+
+test('a cash cost added to an older trip follows the rows entered before it', () => {
+  const trip = firm.createRecord('trips');
+  firm.createRecord('collections', {amount: 500});
+  firm.updateRecord('trips', trip.id, {
+    costs: [{kind: 'toll', amount: 200, paidBy: 'cash'}],
+  });
+
+  expect(getCashBook(firm.books).rows.map(row => row.balance)).toEqual([
+    300, 500,
+  ]);
+});

@@ -125,6 +125,7 @@ const STATEMENTS = [
      note text,
      status text not null check (status in ('planned', 'completed', 'invoiced', 'cancelled')),
      driver_pay unsigned_amount,
+     cost_entered_at jsonb not null,
      invoice_id uuid,
      turn_id uuid,
      check ((status = 'invoiced') = (invoice_id is not null)),
