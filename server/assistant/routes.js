@@ -4,7 +4,8 @@ import {createTurn} from './createTurn.js';
 import {discardTurn} from './turnRepository.js';
 import {readTurnRequest} from './turnRequest.js';
 
-export async function registerAssistantRoutes(server) {
+// Its own plugin, so that no other route accepts a multipart body.
+async function registerTurnCreation(server) {
   const {services} = server;
   await server.register(multipart);
 
@@ -16,6 +17,11 @@ export async function registerAssistantRoutes(server) {
     );
     return reply.code(201).send(turn);
   });
+}
+
+export async function registerAssistantRoutes(server) {
+  const {services} = server;
+  await server.register(registerTurnCreation);
 
   server.post(
     '/assistant/turns/:id/discard',

@@ -54,10 +54,10 @@ const UNREADABLE_BODIES = {
   'too many values': {rawBody: JSON.stringify({lines: Array(10_000).fill(0)})},
   'over 1 MB': {rawBody: JSON.stringify({note: 'x'.repeat(2 ** 20)})},
   XML: {rawBody: '<a/>', headers: {'content-type': 'text/xml'}},
-};
-const BROKEN_MULTIPART = {
-  rawBody: '--a',
-  headers: {'content-type': 'multipart/form-data'},
+  'broken multipart': {
+    rawBody: '--a',
+    headers: {'content-type': 'multipart/form-data'},
+  },
 };
 
 const listKeys = schema => Object.keys(schema?.describe().keys ?? {});
@@ -83,14 +83,7 @@ const MUTATIONS = {
     method === 'GET' ? [] : Object.values(UNREADABLE_BODIES),
 
   'bodies of the wrong shape': ({body}) =>
-    body
-      ? [
-          {body: [body]},
-          {body: 'text'},
-          {body: {...body, 'a\0b': 1}},
-          BROKEN_MULTIPART,
-        ]
-      : [],
+    body ? [{body: [body]}, {body: 'text'}, {body: {...body, 'a\0b': 1}}] : [],
 
   'line values': ({method, body, bodySchema}) =>
     listLineFields(bodySchema).flatMap(({listName, key}) =>
