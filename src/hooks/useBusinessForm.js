@@ -8,37 +8,18 @@ import useBooks from './useBooks';
 import useFeedback from './useFeedback';
 import useForm from './useForm';
 import useReplica from './useReplica';
+import useSaveEdit from './useSaveEdit';
 import useToday from './useToday';
 
 /** `confirmSave(changedFields)` may resolve false to keep the form open. */
 const useBusinessForm = ({draftKey, confirmSave}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {showToast, showDialog} = useFeedback();
+  const {showToast} = useFeedback();
   const {sendOnlineChange} = useReplica();
   // The cached nextInvoiceNo is last year's until the business is next written.
   const record = withNextInvoiceNo(useBooks().get('business'), useToday());
-
-  const sendEdit = edit =>
-    sendOnlineChange({type: 'business', action: 'update', ...edit});
-
-  const confirmOverwrite = () =>
-    showDialog({
-      title: t('common.conflictTitle'),
-      message: t('errors.conflict'),
-      actions: [{label: t('common.keepMine'), value: true}],
-    });
-
-  async function saveEdit(edit) {
-    try {
-      await sendEdit(edit);
-    } catch (error) {
-      if (error.code !== 'conflict' || !(await confirmOverwrite())) {
-        throw error;
-      }
-      await sendEdit({fields: edit.fields});
-    }
-  }
+  const saveEdit = useSaveEdit('business', record.id, sendOnlineChange);
 
   const form = useForm({
     schema: business.schema,

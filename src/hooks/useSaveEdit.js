@@ -18,11 +18,11 @@ const truncateText = text =>
     : text;
 
 /** Returns `saveEdit({fields, base})`, which lets the user choose when another phone has changed the same field. */
-const useSaveEdit = (type, id) => {
+const useSaveEdit = (type, id, submitChange) => {
   const {t} = useTranslation();
   const format = useFormat();
   const {showDialog} = useFeedback();
-  const {submitChange, projection} = useReplica();
+  const {projection} = useReplica();
   const submitEdit = edit =>
     submitChange({type, id, action: 'update', ...edit});
 
