@@ -13,11 +13,25 @@ const STAFF_RECORD_TYPES = ['invoices', 'fuel', 'collections'];
 const isStaffChange = ({type, action}) =>
   STAFF_RECORD_TYPES.includes(type) && action !== 'void';
 
+const MS_BETWEEN_CHANGES = 23 * 60_000;
+
+/** The recorder stamps a day's changes one millisecond apart from midnight. History reads better spread over the day. */
+function toWorkingHours(timestamp) {
+  const day = toDay(timestamp);
+  const changeIndex =
+    Date.parse(timestamp) - Date.parse(`${day}T00:00:00+03:00`);
+  return Math.min(
+    Date.parse(`${day}T07:30:00+03:00`) + changeIndex * MS_BETWEEN_CHANGES,
+    Date.parse(`${day}T23:00:00+03:00`),
+    Date.now(),
+  );
+}
+
 async function insertDemoFirm(db) {
   const {steps} = generateFirm({today: toDay(Date.now())});
   const createServicesAt = ({now}) => ({
     db,
-    clock: {now: () => Date.parse(now)},
+    clock: {now: () => toWorkingHours(now)},
   });
   const services = createServicesAt(steps[0]);
   const owner = await createUser(services, {
