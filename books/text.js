@@ -12,7 +12,7 @@ const ASCII_EQUIVALENTS = {
 };
 const COLLATION_ORDER = ' 0123456789abcçdefgğhıijklmnoöpqrsştuüvwxyz';
 
-export const toTurkishLowerCase = text =>
+const toTurkishLowerCase = text =>
   text.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
 
 /** Lower-cases `text` and removes diacritics: "IŞIK" becomes "isik". */

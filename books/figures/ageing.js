@@ -10,7 +10,7 @@ export const AGEING_BUCKETS = [
   {name: 'over90', maxDaysOverdue: Infinity},
 ];
 
-export const getDueDate = (entry, customer) =>
+const getDueDate = (entry, customer) =>
   entry.dueDate ?? addDays(entry.date, customer.termDays);
 
 /**

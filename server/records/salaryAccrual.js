@@ -6,7 +6,7 @@ import {commitChange} from './commitChange.js';
 import {queryRecords} from './recordRepository.js';
 
 /** Safe to run concurrently: the rule runs under the business lock and skips closed months. */
-export async function accrueDueSalaries(services, businessId) {
+async function accrueDueSalaries(services, businessId) {
   const {db, clock} = services;
   const today = toDay(clock.now());
   const drivers = await queryRecords({db, businessId}, 'drivers').orderBy(

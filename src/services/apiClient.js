@@ -3,7 +3,7 @@ import axios from 'axios';
 const DEFAULT_TIMEOUT_MS = 15_000;
 
 /** `status` is undefined when no reply of ours arrived; `code` is then "network". */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({status, code, message, fields, current}) {
     super(message);
     Object.assign(this, {name: 'ApiError', status, code, fields, current});

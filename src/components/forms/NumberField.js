@@ -30,7 +30,7 @@ const KINDS = {
   integer: {parse: parseWholeNumber, inputMode: 'numeric'},
 };
 
-export const NumberInput = ({
+const NumberInput = ({
   kind = 'money',
   unit = KINDS[kind].unit,
   value,

@@ -22,7 +22,7 @@ const NAME_FIELDS = {
 };
 
 /** `getDetail(record)` adds a line under each name. `isOptional` offers "None". */
-export const RecordInput = ({
+const RecordInput = ({
   type,
   value,
   isOptional,
