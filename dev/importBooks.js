@@ -7,7 +7,7 @@ import {compareStrings} from '@yolkasa/books/store/ordering';
 const BATCH_SIZE = 1000;
 
 /** Returns [table, row] for everything that the server stores when it creates `record`. */
-function listTableRows({type, record}, revision) {
+function listTableRows({type, record}, revision, userId) {
   const {lineField} = RECORD_TYPES[type];
   const {[lineField]: lines = [], ...columns} = record;
   const {id, enteredAt} = record;
@@ -27,6 +27,7 @@ function listTableRows({type, record}, revision) {
         revision,
         id: randomUUID(),
         changedAt: enteredAt,
+        userId,
         type,
         recordId: id,
         action: 'create',
@@ -40,14 +41,14 @@ export const importBooks = (db, businessId, books) =>
   db.transaction(async transaction => {
     const queryBusiness = () =>
       transaction('businesses').where({id: businessId});
-    const {revision} = await queryBusiness().first('revision');
+    const {revision, ownerUid} = await queryBusiness().first();
     const items = Object.keys(RECORD_TYPES)
       .flatMap(type => books.list(type).map(record => ({type, record})))
       .sort((first, second) =>
         compareStrings(first.record.enteredAt, second.record.enteredAt),
       );
     const tableRows = items.flatMap((item, index) =>
-      listTableRows(item, revision + index + 1),
+      listTableRows(item, revision + index + 1, ownerUid),
     );
 
     for (const table of new Set(tableRows.map(([name]) => name))) {
