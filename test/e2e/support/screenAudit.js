@@ -1,16 +1,16 @@
 // Fixtures for the screen tours, which visit every screen in each language, theme and width.
+import {createRequire} from 'node:module';
 import {fileURLToPath} from 'node:url';
-import {AxeBuilder} from '@axe-core/playwright';
 import {MAX_AMOUNT} from '@yolkasa/books/limits';
 import {
   DEMO_ACCOUNTS,
   DEMO_PASSWORD,
 } from '../../../dev/preview/public/demoAccounts.js';
+import {createSampleFirm} from '../../support/sampleRecords.js';
 import {createClient, signUpOwner} from '../../support/testClient.js';
+import {findAccessibilityProblems} from './accessibilityProblems.js';
 import {test as base, expect, getToday, send} from './fixtures.js';
 import {findLayoutProblems} from './layoutProblems.js';
-import {createSampleFirm} from '../../support/sampleRecords.js';
-import {createRequire} from 'node:module';
 
 // src is not an ES module package, so Playwright compiles it to CommonJS.
 const {createTranslator} = createRequire(import.meta.url)(
@@ -24,22 +24,6 @@ const SETTLE_TIME_MS = 200;
 
 export const LONG_NAME =
   'Karadenizlioğulları Uluslararası Taşımacılık ve Ticaret A.Ş.';
-
-async function findAccessibilityProblems(page) {
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
-    // react-native-web removes the dialog role from a sheet that another sheet covers.
-    .exclude('[aria-modal]:not([role])')
-    .options({resultTypes: ['violations']})
-    .withTags(['wcag2a', 'wcag2aa'])
-    .analyze();
-  return violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .map(
-      ({id, nodes}) =>
-        `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`,
-    );
-}
 
 export const test = base.extend({
   /** Translates into the language of the variant. */
