@@ -8,6 +8,7 @@ import {
   hasAdjacentPhrase,
 } from '../words/phrases.js';
 import {replaceSpans} from '../words/spans.js';
+import {describesCargo, mayCountNextWord} from './cargoFigures.js';
 import {isRate, isTotal} from './tripPrice.js';
 import {toKilograms} from './tripWeight.js';
 
@@ -61,6 +62,8 @@ function readTonnesAndKilograms(tokens, index) {
     !part.unit &&
     !part.role &&
     part.grammaticalCase === 'nominative' &&
+    !part.isUncertain &&
+    !describesCargo(tokens, index + 1) &&
     part.value >= 10 &&
     part.value < 1000;
   const prices = tokens.filter(token => token !== part && isPrice(token));
@@ -73,6 +76,7 @@ function readTonnesAndKilograms(tokens, index) {
     !isRateOfPrice && {
       ...tonnes,
       value: tonnes.value + part.value / 1000,
+      isUncertain: tonnes.isUncertain || mayCountNextWord(tokens, index + 1),
       end: index + 2,
     }
   );
@@ -125,7 +129,7 @@ function canBeRate(tokens, index) {
 }
 
 function inferPriceRole(tokens, index) {
-  if (hasCue(tokens, index, CUES.other)) {
+  if (hasCue(tokens, index, CUES.other) || describesCargo(tokens, index)) {
     return 'ambiguous';
   }
   if (canBeRate(tokens, index)) {

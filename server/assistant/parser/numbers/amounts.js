@@ -13,6 +13,27 @@ const RANGE_LINKS = definePhrases(
   '(<break> )?(or|ya da|veya|yahut|maybe|belki)( maybe)?, to, ila, m[iu], bilemedin',
 );
 
+/** Whether two adjacent numbers may be one with its "bin" omitted: "38 500 lira", "25 750 kilo", "kantar 25 750". */
+function mayBeOneNumber(first, second) {
+  const areDigitGroups =
+    !first.unit &&
+    !second.role &&
+    first.grammaticalCase === 'nominative' &&
+    first.value < 1000 &&
+    second.value < 1000;
+  if (!areDigitGroups) {
+    return false;
+  }
+  if (second.unit === 'kilogram') {
+    return first.value < MIN_UNITLESS_AMOUNT;
+  }
+  // In "dara 15 900'den" the second number is a rate.
+  if (WEIGHT_ROLES.includes(first.role)) {
+    return !second.unit && second.grammaticalCase === 'nominative';
+  }
+  return isMonetary(second);
+}
+
 /** Marks both ends of a range or an alternative as uncertain: "30-35 bin", "24 or 25 tons". */
 export function markRanges(tokens) {
   const uncertainTokens = new Set();
@@ -30,18 +51,8 @@ export function markRanges(tokens) {
     const isSameDimension = isWeight(first)
       ? isWeight(second)
       : isMonetary(first) && isMonetary(second);
-    // "38 500 lira" may be one number.
-    const isSplit =
-      !isLinked &&
-      !first.unit &&
-      !second.role &&
-      isMonetary(second) &&
-      first.grammaticalCase === 'nominative' &&
-      first.value < 1000 &&
-      second.value < 1000 &&
-      !WEIGHT_ROLES.includes(first.role);
     if (
-      isSplit ||
+      (!isLinked && mayBeOneNumber(first, second)) ||
       (isLinked && isSameDimension) ||
       (!first.unit && isNearby && !(first.role && second.role))
     ) {

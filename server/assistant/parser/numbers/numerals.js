@@ -141,9 +141,18 @@ function readDependentPhrase(tokens, index) {
   return null;
 }
 
+/** "Yüzde" before a numeral is "percent", so "45 bin yüzde 20" is not 45,100. After a digit it is "hundred". */
+function unmarkPercentWord(token, index, tokens) {
+  const isPercent =
+    token.text === 'yuzde' &&
+    isNumeral(tokens[index + 1]) &&
+    !(tokens[index - 1]?.numeral < 10);
+  return isPercent ? createToken('word', token.text) : token;
+}
+
 export const markNumerals = (tokens, language) =>
   replaceSpans(
-    tokens.flatMap(token => markToken(token, language)),
+    tokens.flatMap(token => markToken(token, language)).map(unmarkPercentWord),
     readDependentPhrase,
   );
 

@@ -15,6 +15,8 @@ const REWRITE_RULES = [
   ],
   [/(\d)₺|₺(?!\d)/g, '$1 TL'],
   [/(\d) ?½|(\d) 1\/2(?![\d/])/g, '$1$2.5'],
+  // "13.60" names the standard trailer by its length in metres.
+  [/(?<![\d.,])13[., ]60(?!\d| ?(ton|t[ ,.]|t$))/gi, 'dorse'],
   // A space as the thousands separator: "38 000".
   [/(^|[^\d.,])([1-9]\d{0,2}) (?=0\d\d(?!\d))/g, '$1$2'],
   [/(\d{4}) (?=000(?!\d))/g, '$1'],
