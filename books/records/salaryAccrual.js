@@ -1,6 +1,6 @@
 // Automatic monthly salaries. A month is closed once, so an edited or deleted salary is never posted again.
 import {v5 as createNameBasedId} from 'uuid';
-import {findRecords} from '../changes/queries.js';
+import {findRecords, isIdUsed} from '../changes/queries.js';
 import {addMonths, toMonth} from '../days.js';
 
 // Name-based ids let the phone and the server create the same salary record independently.
@@ -32,8 +32,13 @@ export function listPayableSalaryMonths(driver, salaries, today) {
       );
 }
 
-function createSalaryWrite(driver, month, context) {
-  const id = createNameBasedId(`${driver.id}:${month}`, SALARY_ID_NAMESPACE);
+export const getSalaryId = (driverId, month) =>
+  createNameBasedId(`${driverId}:${month}`, SALARY_ID_NAMESPACE);
+
+function* createSalaryWrite(driver, month, context) {
+  const nameBasedId = getSalaryId(driver.id, month);
+  // Clients choose ids too, and a duplicate key here would fail every request of the business.
+  const id = (yield isIdUsed(nameBasedId)) ? context.createId() : nameBasedId;
   const record = {
     id,
     driverId: driver.id,
@@ -57,13 +62,15 @@ export function* accrueSalaries(driver, context) {
     salaries,
     context.today,
   );
+  const dependentWrites = [];
+  for (const month of payableMonths) {
+    dependentWrites.push(yield* createSalaryWrite(driver, month, context));
+  }
   return {
     record: {
       ...driver,
       closedSalaryMonths: [...driver.closedSalaryMonths, ...openMonths].sort(),
     },
-    dependentWrites: payableMonths.map(month =>
-      createSalaryWrite(driver, month, context),
-    ),
+    dependentWrites,
   };
 }

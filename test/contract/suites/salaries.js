@@ -1,3 +1,4 @@
+import {getSalaryId} from '@yolkasa/books/records/salaryAccrual';
 import {expectRefusal, setUpFirm, ZERO_TOTALS} from '../firm.js';
 
 export function defineSalaryTests(backend) {
@@ -33,6 +34,20 @@ export function defineSalaryTests(backend) {
     expect((await firm.readStatement('driver')).items).toMatchObject([
       {date: '2027-07-01', kind: 'salary', amount: 100},
       {date: '2027-06-01', kind: 'salary', amount: 100},
+    ]);
+  });
+
+  test('a salary is posted even when another record has its name-based id', async () => {
+    await firm.patch(`/drivers/${firm.driver.id}`, {monthlySalary: 100});
+    await firm.createRecord('salaries', {
+      id: getSalaryId(firm.driver.id, '2027-06'),
+      date: '2027-05-01',
+      amount: 7,
+    });
+    backend.setTime('2027-06-02T09:00:00Z');
+    expect((await firm.readStatement('driver')).items).toMatchObject([
+      {date: '2027-06-01', amount: 100},
+      {date: '2027-05-01', amount: 7},
     ]);
   });
 }
