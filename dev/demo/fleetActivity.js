@@ -1,4 +1,4 @@
-// A day in the life of one lorry: its trip, fuel and upkeep.
+// Generates one vehicle's records for one day: its trip, fuel and maintenance.
 import {calculateFreightPrice} from '@yolkasa/books/figures/tripProfit';
 import {multiplyByQuantity} from '@yolkasa/books/money';
 import {VEHICLE_EXPENSES} from './demoFirm.js';
@@ -8,7 +8,7 @@ const DIESEL_PRICE = 5_850;
 // Includes the empty leg to the next load.
 const DISTANCE_FACTOR = 1.6;
 
-// Salaries post on the 1st. These days have more trips and no upkeep, so the month's net soon turns positive.
+// Salaries post on the 1st. These days have more trips and no maintenance, so the month's net soon turns positive.
 const BUSY_DAY_COUNT = 6;
 
 export const createFuelEntry = ({recorder, random, date}, unit, fields) =>

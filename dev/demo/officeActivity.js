@@ -1,4 +1,4 @@
-// A day in the office: customers, settlements, overheads and the cash box.
+// Generates one day's office records: customer activity, settlements, overheads and cash entries.
 import {getWeekdayIndex} from '@yolkasa/books/days';
 import {getCashBalance} from '@yolkasa/books/figures/cashBook';
 import {getStatement} from '@yolkasa/books/figures/statement';

@@ -38,7 +38,7 @@ const getValidFields = ({defaults, customer, driver}, supplier) => ({
   },
 });
 
-export const withQuery = (path, query) =>
+export const appendQuery = (path, query) =>
   `${path}?${new URLSearchParams(query)}`;
 
 async function createFirm(send) {
@@ -52,7 +52,7 @@ async function createFirm(send) {
     owner.create(`/${type}`, {...validFields[type], ...fields});
   const readStatement = (partyType, query) =>
     owner.read(
-      withQuery(`/${partyType}s/${parties[partyType].id}/statement`, query),
+      appendQuery(`/${partyType}s/${parties[partyType].id}/statement`, query),
     );
 
   return {

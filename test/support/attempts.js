@@ -1,4 +1,4 @@
-// Helpers for tests of attempt and rate limits.
+// Utilities for tests of attempt and rate limits.
 
 export const repeatConcurrently = (count, sendRequest) =>
   Promise.all(Array.from({length: count}, () => sendRequest()));

@@ -4,7 +4,7 @@ import {
   expectRefusal,
   listIds,
   setUpFirm,
-  withQuery,
+  appendQuery,
 } from '../firm.js';
 
 // Long enough for a request to start waiting.
@@ -12,7 +12,7 @@ const POLL_START_DELAY_MS = 50;
 
 export function defineChangeFeedTests(backend) {
   const firm = setUpFirm(backend);
-  const readChanges = query => firm.read(withQuery('/changes', query));
+  const readChanges = query => firm.read(appendQuery('/changes', query));
   const readCursor = async () => (await readChanges()).cursor;
 
   /** Creates more records than one page holds: each driver brings 329 salaries. */
@@ -132,7 +132,7 @@ export function defineChangeFeedTests(backend) {
 
   test('a long poll whose token is revoked meanwhile gets 401', async () => {
     const polling = firm.get(
-      withQuery('/changes', {after: await readCursor(), wait: 1}),
+      appendQuery('/changes', {after: await readCursor(), wait: 1}),
     );
     await firm.post('/auth/sign-out');
     expectRefusal(await polling, 401, 'unauthorized');

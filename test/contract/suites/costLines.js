@@ -6,7 +6,9 @@ import {
   ZERO_TOTALS,
 } from '../firm.js';
 
-const withToll = fields => ({costs: [{kind: 'toll', amount: 100, ...fields}]});
+const createTollFields = fields => ({
+  costs: [{kind: 'toll', amount: 100, ...fields}],
+});
 
 export function defineCostLineTests(backend) {
   const firm = setUpFirm(backend);
@@ -14,7 +16,7 @@ export function defineCostLineTests(backend) {
     (await firm.read('/cash-book')).items.map(item => item.date);
 
   test('a line without an id is given one', async () => {
-    const {costs} = await firm.createRecord('trips', withToll());
+    const {costs} = await firm.createRecord('trips', createTollFields());
     expect(costs[0].id).toMatch(/^[0-9a-f-]{36}$/);
   });
 
@@ -26,7 +28,7 @@ export function defineCostLineTests(backend) {
   ])(
     'on a planned trip, a line with paidBy %s posts %j',
     async (paidBy, expectedTotals) => {
-      await firm.createRecord('trips', withToll({paidBy}));
+      await firm.createRecord('trips', createTollFields({paidBy}));
       expect(await firm.readTotals()).toEqual({
         ...ZERO_TOTALS,
         ...expectedTotals,
@@ -37,7 +39,7 @@ export function defineCostLineTests(backend) {
   test.each(['bank', null])(
     'on a completed trip, a line with paidBy %s posts once',
     async paidBy => {
-      await firm.createCompletedTrip(withToll({paidBy}));
+      await firm.createCompletedTrip(createTollFields({paidBy}));
       expect(await firm.readTotals()).toMatchObject({
         expense: 150_100,
         cash: 0,
@@ -48,7 +50,7 @@ export function defineCostLineTests(backend) {
   test("a line without a payer posts on the trip's date", async () => {
     await firm.createCompletedTrip({
       date: '2027-04-30',
-      ...withToll({date: TODAY}),
+      ...createTollFields({date: TODAY}),
     });
     expect((await firm.read('/dashboard')).expense).toBe(0);
   });
@@ -77,14 +79,17 @@ export function defineCostLineTests(backend) {
     async (tripDate, lineDate, expectedDate) => {
       await firm.createRecord('trips', {
         date: tripDate,
-        ...withToll({paidBy: 'cash', date: lineDate}),
+        ...createTollFields({paidBy: 'cash', date: lineDate}),
       });
       expect(await readCashDates()).toEqual([expectedDate]);
     },
   );
 
   test("a paid line keeps its date when the trip's date changes", async () => {
-    const {id} = await firm.createRecord('trips', withToll({paidBy: 'cash'}));
+    const {id} = await firm.createRecord(
+      'trips',
+      createTollFields({paidBy: 'cash'}),
+    );
     await firm.patch(`/trips/${id}`, {date: '2027-05-01'});
     expect(await readCashDates()).toEqual([TODAY]);
   });
@@ -92,7 +97,7 @@ export function defineCostLineTests(backend) {
   test('a paid line cannot be dated in the future', async () => {
     const response = await firm.postRecord(
       'trips',
-      withToll({paidBy: 'cash', date: DAY_AFTER_TOMORROW}),
+      createTollFields({paidBy: 'cash', date: DAY_AFTER_TOMORROW}),
     );
     expectFieldError(response, 'costs.0.date', 'futureDate');
   });
@@ -100,12 +105,12 @@ export function defineCostLineTests(backend) {
   test('the driver who paid a line is still owed it after the trip changes driver', async () => {
     const {id, costs} = await firm.createRecord(
       'trips',
-      withToll({paidBy: 'driver'}),
+      createTollFields({paidBy: 'driver'}),
     );
     const {id: driverId} = await firm.createRecord('drivers');
     const {status} = await firm.patch(`/trips/${id}`, {
       driverId,
-      ...withToll({id: costs[0].id, paidBy: 'driver'}),
+      ...createTollFields({id: costs[0].id, paidBy: 'driver'}),
     });
     expect(status).toBe(200);
     expect((await firm.readStatement('driver')).closing).toBe(100);

@@ -3,14 +3,14 @@ import {
   expectFieldError,
   expectRefusal,
   setUpFirm,
-  withQuery,
+  appendQuery,
 } from '../firm.js';
 
 const listBalances = page => page.items.map(item => item.balance);
 
 /** The statement and the cash book page, filter and carry balances alike. */
 function defineAccountTests(firm, {getPath, addEntry}) {
-  const readAccount = query => firm.read(withQuery(getPath(), query));
+  const readAccount = query => firm.read(appendQuery(getPath(), query));
 
   async function addFourEntries() {
     await addEntry('2027-05-11', 10);

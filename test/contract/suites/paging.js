@@ -1,4 +1,4 @@
-import {expectFieldError, listIds, setUpFirm, withQuery} from '../firm.js';
+import {expectFieldError, listIds, setUpFirm, appendQuery} from '../firm.js';
 
 export function definePagingTests(backend) {
   const firm = setUpFirm(backend);
@@ -13,10 +13,10 @@ export function definePagingTests(backend) {
 
   /** Returns the ids on each page. */
   async function readIdPages(path, limit) {
-    const pages = [await firm.read(withQuery(path, {limit}))];
+    const pages = [await firm.read(appendQuery(path, {limit}))];
     while (pages.at(-1).next !== null) {
       pages.push(
-        await firm.read(withQuery(path, {limit, after: pages.at(-1).next})),
+        await firm.read(appendQuery(path, {limit, after: pages.at(-1).next})),
       );
     }
     return pages.map(page => listIds(page.items));

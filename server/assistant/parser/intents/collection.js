@@ -91,26 +91,29 @@ function hasReceiptVerb(tokens) {
 
 /** Returns the clauses that report the payment, or null if there are none. */
 function selectReceiptClauses(sentence) {
-  const facts = removeUnrealizedClauses(sentence);
+  const realizedTokens = removeUnrealizedClauses(sentence);
   // "Akın'dan 20 bin aldım, mazota verdim": what the money was then spent on is irrelevant.
-  const leadingFacts = takeClausesBefore(facts, PAYOUTS);
+  const leadingTokens = takeClausesBefore(realizedTokens, PAYOUTS);
   if (
-    hasKind(leadingFacts, 'customer') &&
-    leadingFacts.some(isAmountCandidate) &&
-    hasReceiptVerb(leadingFacts)
+    hasKind(leadingTokens, 'customer') &&
+    leadingTokens.some(isAmountCandidate) &&
+    hasReceiptVerb(leadingTokens)
   ) {
-    return leadingFacts;
+    return leadingTokens;
   }
   if (
-    !hasReceiptVerb(facts) &&
-    !(facts.length === sentence.length && isShorthandReceipt(facts))
+    !hasReceiptVerb(realizedTokens) &&
+    !(
+      realizedTokens.length === sentence.length &&
+      isShorthandReceipt(realizedTokens)
+    )
   ) {
     return null;
   }
   // The customer may be named in a clause that was removed: "Akın çek vermedi, nakit verdi".
-  return hasKind(facts, 'customer')
-    ? facts
-    : [...filterByKind(sentence, 'customer'), ...facts];
+  return hasKind(realizedTokens, 'customer')
+    ? realizedTokens
+    : [...filterByKind(sentence, 'customer'), ...realizedTokens];
 }
 
 /** Returns the payload of a `collect` action, or null if the sentence is not one. */

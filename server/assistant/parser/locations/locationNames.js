@@ -2,7 +2,7 @@
 // Kiraz, Selim) is left out: it is recognized by its case ending, like any unlisted location.
 import {splitWords} from '../words/phrases.js';
 
-const EVERYDAY_NAMES =
+const COLLOQUIAL_NAMES =
   'Afyon Antep Urfa Maraş İzmit Adapazarı Antakya İçel Dersim';
 
 const FREIGHT_HUBS = `
@@ -43,6 +43,8 @@ const DISTRICTS = `
   Posof Altınova Çiftlikköy Çınarcık Safranbolu Eskipazar Kadirli Düziçi Toprakkale Akçakoca Kaynaşlı
 `;
 
-export const LOCATION_NAMES = [EVERYDAY_NAMES, FREIGHT_HUBS, DISTRICTS].flatMap(
-  splitWords,
-);
+export const LOCATION_NAMES = [
+  COLLOQUIAL_NAMES,
+  FREIGHT_HUBS,
+  DISTRICTS,
+].flatMap(splitWords);

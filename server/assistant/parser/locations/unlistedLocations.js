@@ -67,7 +67,7 @@ function findUnmarkedStem(word, grammaticalCase) {
 }
 
 /** Without an apostrophe or a capital, a word is a location only beside the other end of the route. */
-function isBesideOtherEndpoint(tokens, index, grammaticalCase) {
+function isAdjacentToEndpoint(tokens, index, grammaticalCase) {
   const phrases = OTHER_ENDPOINT[grammaticalCase];
   const next = getWord(tokens[index + 1]);
   const precedesDestination =
@@ -90,7 +90,7 @@ function readTurkishName(tokens, index, grammaticalCase) {
     return null;
   }
   const end = index + 1;
-  const isAnchored = isBesideOtherEndpoint(tokens, index, grammaticalCase);
+  const isAnchored = isAdjacentToEndpoint(tokens, index, grammaticalCase);
   const isPlainWord = tokens[index].kind === 'word';
   if (word.suffix) {
     return (

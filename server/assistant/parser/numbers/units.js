@@ -65,11 +65,11 @@ export function findUnit(token) {
   const segmentation =
     token?.text === 't' ? token : findSegmentation(token, UNITS_BY_WORD);
   // A short abbreviation takes a suffix only after an apostrophe: "ama" and "aynı" are not units.
-  const isAccidental =
+  const isFalseMatch =
     segmentation?.stem.length <= 2 &&
     segmentation.stem !== token.stem &&
     !/^(tl|kg|ay(lik|da|a$|in$))/.test(token.text);
-  return segmentation && !isAccidental
+  return segmentation && !isFalseMatch
     ? {
         unit: UNITS_BY_WORD.get(segmentation.stem),
         grammaticalCase: segmentation.grammaticalCase,

@@ -19,7 +19,7 @@ const NICKNAMES = new Map(
 );
 
 // One edit turns a shorter name into an ordinary word: Hasan and "hasar", Demir and "demiş".
-const MIN_FUZZY_LENGTH_ALONE = 6;
+const MIN_SINGLE_WORD_FUZZY_LENGTH = 6;
 const MIN_FUZZY_LENGTH = 3;
 
 /** Removes the differences of an English spelling ("Ishik", "Hassan"), a plural, a nickname or a translation. */
@@ -120,7 +120,7 @@ function matchFromKey(readingsByIndex, index, entry, firstKeyIndex) {
     }
   }
   return match.exactCount > 0 ||
-    entry.keys[firstKeyIndex].length >= MIN_FUZZY_LENGTH_ALONE
+    entry.keys[firstKeyIndex].length >= MIN_SINGLE_WORD_FUZZY_LENGTH
     ? match
     : null;
 }
