@@ -70,6 +70,7 @@ describe.each([
   ['collections.tsv', FIRM],
   ['reports.tsv', FIRM],
   ['unknown.tsv', FIRM],
+  ['independent.tsv', FIRM],
   ['ambiguous.tsv', AMBIGUOUS_FIRM],
 ])('%s', (fileName, firm) => {
   test.each(readCases(fileName))(

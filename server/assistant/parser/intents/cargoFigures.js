@@ -20,6 +20,11 @@ const CARGO_VALUE_CUE = {
   `),
   after: definePhrases('degerinde*, teminat*, worth of'),
 };
+// Words that follow a price, not a count.
+const PRICE_TERMS = definePhrases(`
+  pesin, vadeli, veresiye, goturu, sabit, temiz, faturali, faturasiz, olarak, olsun, olur, tutar, eder, yazalim
+  agreed, quoted, flat, fixed, even, overall, altogether, upfront, excluding, ex, before, lump
+`);
 const JOB_NOUNS = definePhrases(
   '(bir )?(is(i|e|ti)?|(yuk|sefer|nakliye|navlun|tasima|sevkiyat|anlasma)*)',
 );
@@ -46,6 +51,7 @@ export function mayCountNextWord(tokens, index) {
     next?.kind === 'word' &&
     !next.isLabel &&
     !isCommonWord(next) &&
+    !matchPhraseAt(tokens, index + 1, PRICE_TERMS) &&
     !matchPhraseAt(tokens, index + 1, PAST_TENSE) &&
     !matchPhraseAt(tokens, index + 1, FUTURE_TENSE)
   );

@@ -105,7 +105,11 @@ function getMinTotal(tokens, index) {
 }
 
 function canBeTotal(tokens, index) {
-  const {value, unit} = tokens[index];
+  const {value, unit, grammaticalCase} = tokens[index];
+  const mayBeCount =
+    !unit &&
+    grammaticalCase === 'nominative' &&
+    mayCountNextWord(tokens, index);
   const lacksTare =
     tokens.some(({role}) => role === 'gross') &&
     !tokens.some(({role}) => role === 'tare' || role === 'net');
@@ -114,6 +118,7 @@ function canBeTotal(tokens, index) {
   return (
     value >= getMinTotal(tokens, index) &&
     !mayBeWeight &&
+    !mayBeCount &&
     !hasUnpairedCostWord(tokens)
   );
 }
