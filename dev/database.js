@@ -16,7 +16,7 @@ export function getSiblingDatabaseUrl(
   return url.href;
 }
 
-async function withAdminClient(databaseUrl, run) {
+async function runWithAdminClient(databaseUrl, run) {
   const client = new pg.Client({
     connectionString: getSiblingDatabaseUrl('postgres', databaseUrl),
     connectionTimeoutMillis: 5000,
@@ -34,7 +34,7 @@ async function withAdminClient(databaseUrl, run) {
 }
 
 export const createDatabase = databaseUrl =>
-  withAdminClient(databaseUrl, async (client, name) => {
+  runWithAdminClient(databaseUrl, async (client, name) => {
     const {rowCount} = await client.query(
       'select from pg_database where datname = $1',
       [name],
@@ -47,7 +47,7 @@ export const createDatabase = databaseUrl =>
   });
 
 export const dropDatabase = databaseUrl =>
-  withAdminClient(databaseUrl, (client, name) =>
+  runWithAdminClient(databaseUrl, (client, name) =>
     client.query(
       `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
     ),

@@ -40,7 +40,7 @@ const isRefusable = ({method, url}) =>
   method !== 'get' && !url.startsWith('/auth/');
 
 /** `readSwitches` returns the current {isSlow, isOffline, refusalStatus}. */
-export function withSwitches(adapter, readSwitches) {
+export function addNetworkSwitches(adapter, readSwitches) {
   async function simulateNetwork(config) {
     if (readSwitches().isSlow) {
       await new Promise(resolve => setTimeout(resolve, SLOW_LATENCY_MS));

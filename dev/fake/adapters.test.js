@@ -1,7 +1,7 @@
 import {createApiClient} from '~services/apiClient';
 import {BUSINESS} from '../demo/demoFirm.js';
 import {fixedReplyTranscriber} from '../speech/fixedReplyTranscriber.js';
-import {createFakeAdapter, withSwitches} from './adapters.js';
+import {createFakeAdapter, addNetworkSwitches} from './adapters.js';
 import {createFakeApi} from './createFakeApi.js';
 
 const CREDENTIALS = {email: 'owner@test.example', password: 'a long password'};
@@ -24,7 +24,7 @@ beforeEach(async () => {
     transcriber: fixedReplyTranscriber,
   });
   const api = createApiClient({
-    adapter: withSwitches(createFakeAdapter(fakeApi), () => switches),
+    adapter: addNetworkSwitches(createFakeAdapter(fakeApi), () => switches),
   });
   const {data} = await api.request({
     method: 'POST',

@@ -3,7 +3,7 @@ import {toDay} from '@yolkasa/books/days';
 import axios from 'axios';
 import {createStore, get, set} from 'idb-keyval';
 import {createApiClient} from '~services/apiClient';
-import {createFakeAdapter, withSwitches} from '../fake/adapters';
+import {createFakeAdapter, addNetworkSwitches} from '../fake/adapters';
 import {createDemoState} from '../fake/createDemoState';
 import {createFakeApi} from '../fake/createFakeApi';
 import {fixedReplyTranscriber} from '../speech/fixedReplyTranscriber';
@@ -22,7 +22,7 @@ async function startApp() {
     state: (await get(STATE_KEY, store)) ?? createDemoState(toDay(Date.now())),
     saveState: state => set(STATE_KEY, state, store),
   });
-  const adapter = withSwitches(
+  const adapter = addNetworkSwitches(
     createFakeAdapter(fakeApi),
     readConnectionSwitches,
   );

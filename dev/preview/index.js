@@ -1,10 +1,13 @@
 // The preview's entry point against the real server.
 import axios from 'axios';
 import {createApiClient} from '~services/apiClient';
-import {withSwitches} from '../fake/adapters';
+import {addNetworkSwitches} from '../fake/adapters';
 import {readConnectionSwitches} from './public/connectionSwitches';
 import {renderApp} from './renderApp';
 
-const adapter = withSwitches(axios.getAdapter('xhr'), readConnectionSwitches);
+const adapter = addNetworkSwitches(
+  axios.getAdapter('xhr'),
+  readConnectionSwitches,
+);
 
 renderApp(createApiClient({adapter}));

@@ -32,7 +32,7 @@ async function inviteNewUser() {
   const invitee = await signUpUser(send);
   const {email} = invitee.user;
   const invite = await owner.create('/invites', {email});
-  const accept = code => invitee.post('/invites/accept', {code});
+  const acceptInvite = code => invitee.post('/invites/accept', {code});
   return {invitee, email, invite, accept, code: readCode(email)};
 }
 
@@ -40,7 +40,7 @@ describe('invites', () => {
   test('the invited user joins as staff', async () => {
     const {invitee, accept, code} = await inviteNewUser();
 
-    expect(await accept(code)).toMatchObject({
+    expect(await acceptInvite(code)).toMatchObject({
       status: 200,
       body: {user: invitee.user, business: owner.business, role: 'staff'},
     });
@@ -74,7 +74,7 @@ describe('invites', () => {
     const otherOwner = await signUpOwner(send);
     await otherOwner.create('/invites', {email});
 
-    expect((await accept(readCode(email))).body.business.id).toBe(
+    expect((await acceptInvite(readCode(email))).body.business.id).toBe(
       otherOwner.business.id,
     );
   });
@@ -84,15 +84,15 @@ describe('invites', () => {
     await owner.create('/invites', {email: ` ${email.toUpperCase()} `});
 
     expect((await owner.read('/invites')).items).toEqual([invite]);
-    expect(await accept(code)).toMatchObject(INVALID_CODE);
-    expect((await accept(readCode(email))).status).toBe(200);
+    expect(await acceptInvite(code)).toMatchObject(INVALID_CODE);
+    expect((await acceptInvite(readCode(email))).status).toBe(200);
   });
 
   test('a withdrawn code is rejected', async () => {
     const {invite, accept, code} = await inviteNewUser();
 
     expect((await owner.delete(`/invites/${invite.id}`)).status).toBe(204);
-    expect(await accept(code)).toMatchObject(INVALID_CODE);
+    expect(await acceptInvite(code)).toMatchObject(INVALID_CODE);
   });
 
   test.each([
@@ -102,14 +102,14 @@ describe('invites', () => {
     const {accept, code} = await inviteNewUser();
     testServer.advanceTime(delayMs);
 
-    expect((await accept(code)).status).toBe(status);
+    expect((await acceptInvite(code)).status).toBe(status);
   });
 
   test('five wrong codes expire the invite', async () => {
     const {accept, code} = await inviteNewUser();
-    await repeatConcurrently(5, () => accept(createWrongCode(code)));
+    await repeatConcurrently(5, () => acceptInvite(createWrongCode(code)));
 
-    expect(await accept(code)).toMatchObject(INVALID_CODE);
+    expect(await acceptInvite(code)).toMatchObject(INVALID_CODE);
     expect((await owner.read('/invites')).items).toMatchObject([
       {status: 'expired'},
     ]);

@@ -1,4 +1,4 @@
-// Calls every registered route as each kind of outsider. A route that is not listed here must be for members only.
+// Calls every registered route as each kind of unauthorized caller. A route that is not listed here must be for members only.
 import {createSession} from '../../../server/accounts/sessions.js';
 import {setUpFirm} from '../../contract/firm.js';
 import {readBusinessRows} from '../../support/businessRows.js';
@@ -80,7 +80,7 @@ async function createRemovedMember() {
   return staff;
 }
 
-test('a stranger gets 401 on all but the public routes', async () => {
+test('an unauthenticated caller gets 401 on all but the public routes', async () => {
   const rows = await readFirmRows();
   const results = await walkRoutes(samples, () => undefined);
 

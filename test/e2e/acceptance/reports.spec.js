@@ -1,6 +1,6 @@
 import {expect, getToday, test} from '../support/fixtures.js';
 
-// Expected values come from the spec's formulas, applied in lira to the records of createThreeMonths.
+// Expected values come from the formulas in docs/figures.md, applied in lira to the records of createThreeMonths.
 // The driver earns 1,500 a trip unless a driverPay line replaces it.
 const EXPECTED_MONTHS = [
   {

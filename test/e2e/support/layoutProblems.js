@@ -9,10 +9,10 @@ export function findLayoutProblems() {
     range.setEnd(node, end);
     return range;
   };
-  const scrollsSideways = element =>
+  const scrollsHorizontally = element =>
     element !== null &&
     (getComputedStyle(element).overflowX === 'auto' ||
-      scrollsSideways(element.parentElement));
+      scrollsHorizontally(element.parentElement));
 
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     const element = node.parentElement;
@@ -28,7 +28,7 @@ export function findLayoutProblems() {
     const {left, right} = element.getBoundingClientRect();
     if (
       (left < -1 || right > window.innerWidth + 1) &&
-      !scrollsSideways(element)
+      !scrollsHorizontally(element)
     ) {
       problems.push(`Overflows the screen: ${node.data}`);
     }
