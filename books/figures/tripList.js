@@ -1,4 +1,5 @@
 import {sumAmounts, sumBy} from '../money.js';
+import {aggregateRecords} from '../store/recordTable.js';
 import {sliceByDate} from '../store/sortedArray.js';
 
 export const TRIP_STATUSES = ['planned', 'completed', 'invoiced', 'cancelled'];
@@ -23,33 +24,52 @@ function listSearchTexts(books, trip) {
   ];
 }
 
+const TOTALS_BY_STATUS = {
+  createTotals: () =>
+    Object.fromEntries(
+      TRIP_STATUSES.map(name => [name, {count: 0, freight: 0, costs: 0}]),
+    ),
+  addRecord(totalsByStatus, trip, sign) {
+    const totals = totalsByStatus[trip.status];
+    totals.count += sign;
+    totals.freight += sign * trip.freightPrice;
+    totals.costs += sign * sumAmounts(trip.costs);
+  },
+};
+
+/** Returns {count, freight, costs} by status, over all trips. */
+export const getTripTotals = books =>
+  books.getTotals('trips', TOTALS_BY_STATUS);
+
 /** Returns the matching trips newest first, their totals without the cancelled ones, and the count of each status. */
 export function filterTrips(books, {range, vehicleId, status, matcher}) {
+  const allTrips = books.list('trips');
   const tripsInRange = sliceByDate(
-    vehicleId
-      ? books.listBy('trips', 'vehicleId', vehicleId)
-      : books.list('trips'),
+    vehicleId ? books.listBy('trips', 'vehicleId', vehicleId) : allTrips,
     range,
   );
   const matches = matcher
     ? tripsInRange.filter(trip => matcher(listSearchTexts(books, trip)))
     : tripsInRange;
-  const counts = {
-    all: matches.length,
-    ...Object.fromEntries(TRIP_STATUSES.map(name => [name, 0])),
-  };
-  for (const trip of matches) {
-    counts[trip.status] += 1;
-  }
-  const trips = (
-    status === 'all' ? matches : matches.filter(trip => trip.status === status)
-  ).reverse();
-  const countedTrips = trips.filter(trip => trip.status !== 'cancelled');
-  const freight = sumBy(countedTrips, trip => trip.freightPrice);
+  const totals =
+    matches.length === allTrips.length
+      ? getTripTotals(books)
+      : aggregateRecords(matches, TOTALS_BY_STATUS);
+  const countedTotals = (status === 'all' ? TRIP_STATUSES : [status])
+    .filter(name => name !== 'cancelled')
+    .map(name => totals[name]);
+  const freight = sumBy(countedTotals, total => total.freight);
+  const trips =
+    status === 'all' ? matches : matches.filter(trip => trip.status === status);
   return {
-    trips,
-    counts,
+    trips: trips.reverse(),
+    counts: {
+      all: matches.length,
+      ...Object.fromEntries(
+        TRIP_STATUSES.map(name => [name, totals[name].count]),
+      ),
+    },
     freight,
-    profit: freight - sumBy(countedTrips, trip => sumAmounts(trip.costs)),
+    profit: freight - sumBy(countedTotals, total => total.costs),
   };
 }

@@ -43,6 +43,8 @@ export function createBooks() {
     listBy: (type, field, value) => tables[type].listBy(field, value),
     /** Returns the distinct values of a field. */
     listValues: (type, field) => tables[type].listValues(field),
+    /** Returns the totals of `aggregate`, a constant, over every record of a type. The books keep them up to date. */
+    getTotals: (type, aggregate) => tables[type].getTotals(aggregate),
     /** Returns {entries, total}, without the party's opening balance. */
     getPartyAccount: ledger.getPartyAccount,
     /** Returns {entries, total} of "cash", "income" or "expense". */

@@ -6,6 +6,12 @@ const createAccount = () => ({entries: [], total: 0});
 
 const EMPTY_ACCOUNT = Object.freeze(createAccount());
 
+function updateAccount(account, entry, amount, sign) {
+  const updateList = sign > 0 ? insertSorted : removeSorted;
+  updateList(account.entries, entry, compareLedgerEntries);
+  account.total += sign * amount;
+}
+
 export function createLedger() {
   const partyAccounts = {
     customer: new Map(),
@@ -39,26 +45,24 @@ export function createLedger() {
     return dailyTotalsByDate.get(date);
   }
 
-  function updateAccounts(entry, sign, updateList) {
-    const updateAccount = (account, amount) => {
-      updateList(account.entries, entry, compareLedgerEntries);
-      account.total += sign * amount;
-    };
-    if (entry.effect !== 0) {
-      updateAccount(ensurePartyAccount(entry), entry.effect);
+  /** `sign` is 1 to add the entry and -1 to remove it. */
+  function updateAccounts(entry, sign) {
+    const {kind, amount, effect, cashEffect} = entry;
+    if (effect !== 0) {
+      updateAccount(ensurePartyAccount(entry), entry, effect, sign);
     }
-    if (entry.cashEffect !== 0) {
-      updateAccount(generalAccounts.cash, entry.cashEffect);
+    if (cashEffect !== 0) {
+      updateAccount(generalAccounts.cash, entry, cashEffect, sign);
     }
-    if (entry.kind === 'income' || entry.kind === 'expense') {
-      updateAccount(generalAccounts[entry.kind], entry.amount);
-      ensureDailyTotal(entry.date)[entry.kind] += sign * entry.amount;
+    if (kind === 'income' || kind === 'expense') {
+      updateAccount(generalAccounts[kind], entry, amount, sign);
+      ensureDailyTotal(entry.date)[kind] += sign * amount;
     }
   }
 
   return {
-    addEntry: entry => updateAccounts(entry, 1, insertSorted),
-    removeEntry: entry => updateAccounts(entry, -1, removeSorted),
+    addEntry: entry => updateAccounts(entry, 1),
+    removeEntry: entry => updateAccounts(entry, -1),
     getPartyAccount: (partyType, partyId) =>
       partyAccounts[partyType].get(partyId) ?? EMPTY_ACCOUNT,
     getAccount: name => generalAccounts[name],

@@ -7,14 +7,22 @@ export function compareStrings(first, second) {
   return first < second ? -1 : 1;
 }
 
+// Compared inline, because loading the books calls this for every row and Hermes inlines no call.
+function compareTimes(first, second) {
+  if (first.date !== second.date) {
+    return first.date < second.date ? -1 : 1;
+  }
+  if (first.enteredAt !== second.enteredAt) {
+    return first.enteredAt < second.enteredAt ? -1 : 1;
+  }
+  return 0;
+}
+
 export const compareRecords = (first, second) =>
-  compareStrings(first.date, second.date) ||
-  compareStrings(first.enteredAt, second.enteredAt) ||
-  compareStrings(first.id, second.id);
+  compareTimes(first, second) || compareStrings(first.id, second.id);
 
 export const compareLedgerEntries = (first, second) =>
-  compareStrings(first.date, second.date) ||
-  compareStrings(first.enteredAt, second.enteredAt) ||
+  compareTimes(first, second) ||
   compareStrings(first.sourceId, second.sourceId) ||
   first.position - second.position ||
   compareStrings(first.recordType, second.recordType);

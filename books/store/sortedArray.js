@@ -1,9 +1,14 @@
 // Binary search and in-place updates on arrays sorted oldest first.
 
-/** Returns the index of the first item for which `isBefore` is false. */
-export function findPartitionIndex(items, isBefore) {
-  let low = 0;
-  let high = items.length;
+/** Returns the index of the first item for which `isBefore` is false, which must be from `start` to `end`. */
+export function findPartitionIndex(
+  items,
+  isBefore,
+  start = 0,
+  end = items.length,
+) {
+  let low = start;
+  let high = end;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
     if (isBefore(items[middle])) {
@@ -15,16 +20,21 @@ export function findPartitionIndex(items, isBefore) {
   return low;
 }
 
+/** Searches back from the end in doubling steps, since an item nearly always belongs at or near it. */
 export function insertSorted(items, item, compare) {
-  if (items.length === 0 || compare(items[items.length - 1], item) < 0) {
-    items.push(item);
-  } else {
-    items.splice(
-      findPartitionIndex(items, other => compare(other, item) < 0),
-      0,
-      item,
-    );
+  let high = items.length;
+  let step = 1;
+  while (step <= high && compare(items[high - step], item) > 0) {
+    high -= step;
+    step *= 2;
   }
+  if (high === items.length) {
+    items.push(item);
+    return;
+  }
+  const low = Math.max(high - step + 1, 0);
+  const isBefore = other => compare(other, item) < 0;
+  items.splice(findPartitionIndex(items, isBefore, low, high), 0, item);
 }
 
 export function removeSorted(items, item, compare) {
