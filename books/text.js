@@ -21,12 +21,28 @@ export const foldText = text =>
     .replace(/[çğıöşüâîû]/g, letter => ASCII_EQUIVALENTS[letter])
     .replace(/[\u0300-\u036f]/g, '');
 
+// Folding is most of a search's cost, and names repeat across rows and keystrokes.
+const MAX_SEARCH_KEY_COUNT = 50_000;
+const searchKeysByText = new Map();
+
+function getSearchKey(text) {
+  let key = searchKeysByText.get(text);
+  if (key === undefined) {
+    if (searchKeysByText.size === MAX_SEARCH_KEY_COUNT) {
+      searchKeysByText.clear();
+    }
+    // Spaces are removed so that "34abc" finds "34 ABC 123".
+    key = foldText(String(text ?? '')).replace(/\s/g, '');
+    searchKeysByText.set(text, key);
+  }
+  return key;
+}
+
 /** Returns a predicate that is true when each word of `query` occurs in one of the given texts. */
 export function createSearchMatcher(query) {
   const terms = foldText(query).split(/\s+/).filter(Boolean);
   return texts => {
-    // Spaces are removed so that "34abc" finds "34 ABC 123".
-    const content = foldText(texts.join('|')).replace(/\s/g, '');
+    const content = texts.map(getSearchKey).join('|');
     return terms.every(term => content.includes(term));
   };
 }
