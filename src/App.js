@@ -8,6 +8,7 @@ import {PersistGate} from 'redux-persist/integration/react';
 import useDevice from '~hooks/useDevice';
 import {DependenciesContext} from '~providers/contexts';
 import FeedbackProvider from '~providers/FeedbackProvider';
+import FormatProvider from '~providers/FormatProvider';
 import PreferencesProvider from '~providers/PreferencesProvider';
 import ReplicaProvider from '~providers/ReplicaProvider';
 import TodayProvider from '~providers/TodayProvider';
@@ -42,11 +43,13 @@ const App = ({device, api}) => {
               <SessionGate>
                 <PreferencesProvider>
                   <TodayProvider>
-                    <FeedbackProvider>
-                      <ReplicaProvider>
-                        <AppRoutes />
-                      </ReplicaProvider>
-                    </FeedbackProvider>
+                    <FormatProvider>
+                      <FeedbackProvider>
+                        <ReplicaProvider>
+                          <AppRoutes />
+                        </ReplicaProvider>
+                      </FeedbackProvider>
+                    </FormatProvider>
                   </TodayProvider>
                 </PreferencesProvider>
               </SessionGate>

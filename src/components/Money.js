@@ -1,8 +1,9 @@
 // Amounts never wrap and are never truncated.
-import {formatMoney, formatMoneyParts} from '@yolkasa/books/format';
+import {formatMoneyParts} from '@yolkasa/books/format';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import useFormat from '~hooks/useFormat';
 import {MAX_FONT_SCALE, typography} from '~theme';
 import Text from './Text';
 
@@ -12,10 +13,10 @@ const KURUS_SCALE = 0.62;
 const CHARACTER_WIDTH_EM = 0.68;
 
 export const Money = ({amount, signed, variant = 'strong', ...props}) => {
-  const {i18n} = useTranslation();
+  const format = useFormat();
   return (
     <Text variant={variant} style={styles.amount} {...props}>
-      {formatMoney(amount, i18n.language, {signed})}
+      {format.money(amount, {signed})}
     </Text>
   );
 };

@@ -8,4 +8,6 @@ export const ReplicaContext = createContext(null);
 
 export const TodayContext = createContext(null);
 
+export const FormatContext = createContext(null);
+
 export const FeedbackContext = createContext(null);

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import {useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import {
@@ -23,10 +23,42 @@ import FuelLinkOptions from './FuelLinkOptions';
 // From ₺100,000 the amount needs the badge's room on a narrow phone.
 const LONG_AMOUNT = 10_000_000;
 
+const CostSummary = memo(({kind, caption, hasLongAmount, onPress}) => {
+  const {t} = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('trips.costDetails', {kind: t(`costKinds.${kind}`)})}
+      style={[styles.summary, hasLongAmount && styles.narrowSummary]}
+      onPress={onPress}>
+      {!hasLongAmount && <IconBadge icon={CATEGORY_ICONS[kind]} />}
+      <Column fill>
+        <Text variant="medium">{t(`trips.costKindsShort.${kind}`)}</Text>
+        <Row gap="xs">
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {caption}
+          </Text>
+          <Icon icon={ChevronDown} size={14} />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+});
+
+const RemoveButton = memo(({lineId, label, onRemove}) => (
+  <IconButton
+    icon={X}
+    kind="plain"
+    label={label}
+    style={styles.remove}
+    onPress={() => onRemove(lineId)}
+  />
+));
+
 const CostLine = ({
   line,
   path,
-  trip,
+  vehicleId,
+  tripDate,
   autoFocus,
   isSaved,
   fuelEntries,
@@ -36,33 +68,21 @@ const CostLine = ({
   const {t} = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const kind = t(`costKinds.${line.kind}`);
-  const hasLongAmount = line.amount >= LONG_AMOUNT;
 
-  function openSheet() {
+  const openSheet = useCallback(() => {
     Keyboard.dismiss();
     setIsSheetOpen(true);
-  }
+  }, []);
 
   return (
     <>
       <Row align="flex-start">
-        <Touchable
-          aria-label={t('trips.costDetails', {kind})}
-          style={[styles.summary, hasLongAmount && styles.narrowSummary]}
-          onPress={openSheet}>
-          {!hasLongAmount && <IconBadge icon={CATEGORY_ICONS[line.kind]} />}
-          <Column fill>
-            <Text variant="medium">
-              {t(`trips.costKindsShort.${line.kind}`)}
-            </Text>
-            <Row gap="xs">
-              <Text variant="caption" color="muted" numberOfLines={1}>
-                {joinDetails(getPayerLabel(line, t), line.note)}
-              </Text>
-              <Icon icon={ChevronDown} size={14} />
-            </Row>
-          </Column>
-        </Touchable>
+        <CostSummary
+          kind={line.kind}
+          caption={joinDetails(getPayerLabel(line, t), line.note)}
+          hasLongAmount={line.amount >= LONG_AMOUNT}
+          onPress={openSheet}
+        />
         <NumberField
           fill
           name={`${path}.amount`}
@@ -72,19 +92,17 @@ const CostLine = ({
           accessibleLabel={t('trips.costAmount', {kind})}
           autoFocus={autoFocus}
         />
-        <IconButton
-          icon={X}
-          kind="plain"
+        <RemoveButton
+          lineId={line.id}
           label={t('trips.removeCost', {kind})}
-          style={styles.remove}
-          onPress={onRemove}
+          onRemove={onRemove}
         />
       </Row>
       {line.kind === 'fuel' && (
         <FuelLinkOptions
           line={line}
           path={path}
-          vehicleId={trip.vehicleId}
+          vehicleId={vehicleId}
           isSaved={isSaved}
           fuelEntries={fuelEntries}
           setValues={setValues}
@@ -93,7 +111,7 @@ const CostLine = ({
       {isSheetOpen && (
         <CostLineSheet
           line={line}
-          tripDate={trip.date}
+          tripDate={tripDate}
           onChange={changes => setValues({[path]: {...line, ...changes}})}
           onClose={() => setIsSheetOpen(false)}
         />
@@ -114,4 +132,4 @@ const styles = StyleSheet.create({
   remove: {marginLeft: -spacing.sm, marginRight: -spacing.md},
 });
 
-export default CostLine;
+export default memo(CostLine);

@@ -8,6 +8,7 @@ import {StyleSheet} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {Card, Chip, Icon, Row, SectionHeading, Text} from '~components';
 import useBooks from '~hooks/useBooks';
+import useStableCallback from '~hooks/useStableCallback';
 import {spacing} from '~theme';
 import CostLine from './CostLine';
 
@@ -20,8 +21,30 @@ const EMPTY_LINE = {
   fuelEntryId: null,
 };
 
-const CostsCard = ({costs, vehicleId, date, savedTrip, setValues}) => {
+const CostsHeading = memo(({isFull, onAdd}) => {
   const {t} = useTranslation();
+  return (
+    <SectionHeading title={t('fields.costs')}>
+      <Row wrap gap="xs" style={styles.addButtons}>
+        {COST_KINDS.map(kind => (
+          <Chip
+            key={kind}
+            label={t(`trips.addCost.${kind}`)}
+            disabled={isFull}
+            style={styles.addButton}
+            onPress={() => onAdd(kind)}>
+            <Icon icon={Plus} size={12} />
+            <Text variant="label" color="muted">
+              {t(`trips.costKindsShort.${kind}`)}
+            </Text>
+          </Chip>
+        ))}
+      </Row>
+    </SectionHeading>
+  );
+});
+
+const CostsCard = ({costs, vehicleId, date, savedTrip, setValues}) => {
   const books = useBooks();
   const [addedLineId, setAddedLineId] = useState(null);
   const tripId = savedTrip?.id;
@@ -30,51 +53,41 @@ const CostsCard = ({costs, vehicleId, date, savedTrip, setValues}) => {
     [books, vehicleId, date, tripId],
   );
 
-  function addLine(kind) {
+  const addLine = useStableCallback(kind => {
     const id = createUuid();
     setAddedLineId(id);
     setValues({costs: [...costs, {...EMPTY_LINE, id, kind}]});
-  }
+  });
+
+  const removeLine = useStableCallback(id =>
+    setValues({costs: costs.filter(line => line.id !== id)}),
+  );
+
+  const listFuelEntriesFor = line =>
+    fuelEntries.filter(
+      entry =>
+        !costs.some(other => other !== line && other.fuelEntryId === entry.id),
+    );
 
   return (
     <Card gap="sm">
-      <SectionHeading title={t('fields.costs')}>
-        <Row wrap gap="xs" style={styles.addButtons}>
-          {COST_KINDS.map(kind => (
-            <Chip
-              key={kind}
-              label={t(`trips.addCost.${kind}`)}
-              disabled={costs.length >= MAX_COST_LINES}
-              style={styles.addButton}
-              onPress={() => addLine(kind)}>
-              <Icon icon={Plus} size={12} />
-              <Text variant="label" color="muted">
-                {t(`trips.costKindsShort.${kind}`)}
-              </Text>
-            </Chip>
-          ))}
-        </Row>
-      </SectionHeading>
+      <CostsHeading isFull={costs.length >= MAX_COST_LINES} onAdd={addLine} />
       {costs.map((line, index) => (
         <CostLine
           key={line.id}
           line={line}
           path={`costs.${index}`}
-          trip={{vehicleId, date}}
+          vehicleId={vehicleId}
+          tripDate={date}
           autoFocus={line.id === addedLineId}
           isSaved={Boolean(
             savedTrip?.costs.some(other => other.id === line.id),
           )}
-          fuelEntries={fuelEntries.filter(
-            entry =>
-              !costs.some(
-                other => other !== line && other.fuelEntryId === entry.id,
-              ),
-          )}
-          setValues={setValues}
-          onRemove={() =>
-            setValues({costs: costs.filter(other => other !== line)})
+          fuelEntries={
+            line.kind === 'fuel' ? listFuelEntriesFor(line) : undefined
           }
+          setValues={setValues}
+          onRemove={removeLine}
         />
       ))}
     </Card>

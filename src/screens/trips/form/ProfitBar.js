@@ -1,9 +1,12 @@
 import {getDraftTripProfit} from '@yolkasa/books/figures/tripProfit';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {BottomBar, Button, FormError, Row} from '~components';
 import useBooks from '~hooks/useBooks';
 import {CostSplitBar, ProfitFigures} from '../ProfitSummary';
+
+const MemoizedButton = memo(Button);
 
 const ProfitBar = ({form}) => {
   const {t} = useTranslation();
@@ -19,7 +22,7 @@ const ProfitBar = ({form}) => {
       <CostSplitBar profit={profit} />
       <Row gap="md">
         <ProfitFigures fill profit={profit} />
-        <Button
+        <MemoizedButton
           label={t('trips.save')}
           isLoading={form.isSubmitting}
           style={styles.save}

@@ -1,26 +1,17 @@
+// Each section is memoized on its own values, so a keystroke renders only its field and the profit.
 import {findOnlyActiveId} from '@yolkasa/books/figures/directory';
-import {findLastDriverId} from '@yolkasa/books/figures/tripSuggestions';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
-import {
-  Card,
-  Form,
-  Notice,
-  RecordField,
-  Row,
-  Screen,
-  ScreenHeader,
-  TextField,
-} from '~components';
+import {Card, Form, Notice, Screen, TextField} from '~components';
 import useBooks from '~hooks/useBooks';
 import useRecordForm from '~hooks/useRecordForm';
 import useToday from '~hooks/useToday';
 import CostsCard from './CostsCard';
+import JobCard from './JobCard';
 import PriceCard from './PriceCard';
 import ProfitBar from './ProfitBar';
 import RecentJobs from './RecentJobs';
-import RouteFields from './RouteFields';
-import TripDateButton from './TripDateButton';
+import TripFormHeader from './TripFormHeader';
 
 const TripFormScreen = () => {
   const {t} = useTranslation();
@@ -39,30 +30,13 @@ const TripFormScreen = () => {
   const {values, setValues, record} = form;
   const isLocked = record?.status === 'invoiced';
 
-  // Changing a saved trip's driver moves pay between accounts, so only a new trip gets the suggestion.
-  function suggestDriver(vehicleId) {
-    const isUnchosen =
-      !values.driverId ||
-      values.driverId === findLastDriverId(books, values.vehicleId);
-    if (!record && isUnchosen) {
-      setValues({
-        driverId: findLastDriverId(books, vehicleId) ?? values.driverId,
-      });
-    }
-  }
-
   return (
     <Screen>
-      <ScreenHeader
-        title={t(record ? 'trips.edit' : 'trips.new')}
-        actions={
-          <TripDateButton
-            date={values.date}
-            allowsFuture={record?.status !== 'completed'}
-            disabled={isLocked}
-            setValues={setValues}
-          />
-        }
+      <TripFormHeader
+        record={record}
+        date={values.date}
+        isLocked={isLocked}
+        setValues={setValues}
       />
       <Form form={form}>
         {isLocked && (
@@ -76,34 +50,15 @@ const TripFormScreen = () => {
             setValues={setValues}
           />
         )}
-        <Card gap="sm">
-          <RouteFields
-            origin={values.origin}
-            destination={values.destination}
-            setValues={setValues}
-          />
-          <RecordField
-            name="customerId"
-            type="customers"
-            label={t('fields.customerId')}
-            disabled={isLocked}
-          />
-          <Row align="flex-start">
-            <RecordField
-              fill
-              name="vehicleId"
-              type="vehicles"
-              label={t('fields.vehicleId')}
-              onValueChange={suggestDriver}
-            />
-            <RecordField
-              fill
-              name="driverId"
-              type="drivers"
-              label={t('fields.driverId')}
-            />
-          </Row>
-        </Card>
+        <JobCard
+          origin={values.origin}
+          destination={values.destination}
+          vehicleId={values.vehicleId}
+          driverId={values.driverId}
+          isNew={!record}
+          isLocked={isLocked}
+          setValues={setValues}
+        />
         <PriceCard form={form} disabled={isLocked} />
         <CostsCard
           costs={values.costs}
