@@ -15,6 +15,7 @@ export function createBooks() {
   );
   const ledger = createLedger();
   let business;
+  let latestEnteredAt = '1970-01-01T00:00:00.000Z';
 
   const get = (type, id) =>
     type === 'business' ? business : tables[type].get(id);
@@ -32,6 +33,9 @@ export function createBooks() {
     if (record) {
       tables[type].add(record);
       listLedgerEntries(type, record).forEach(ledger.addEntry);
+      if (record.enteredAt > latestEnteredAt) {
+        latestEnteredAt = record.enteredAt;
+      }
     }
   }
 
@@ -39,6 +43,8 @@ export function createBooks() {
     get,
     /** Stores a write: {type, id, record}, where a null record deletes. */
     put,
+    /** Returns the latest `enteredAt` of any record that was ever put. */
+    getLatestEnteredAt: () => latestEnteredAt,
     list: type => tables[type].list(),
     listBy: (type, field, value) => tables[type].listBy(field, value),
     /** Returns the distinct values of a field. */

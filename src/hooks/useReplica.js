@@ -4,11 +4,13 @@ import {ReplicaContext} from '~providers/contexts';
 
 const useReplica = () => useContext(ReplicaContext);
 
-/** `selector` must return a primitive or a reference that is stable while the state is. */
+const subscribeToNothing = () => () => {};
+
+/** `selector` must return a primitive or a reference that is stable while the state is. Returns null while the books load. */
 export function useReplicaSelector(selector) {
-  const {store} = useReplica();
-  return useSyncExternalStore(store.subscribe, () =>
-    selector(store.getState()),
+  const store = useReplica()?.store;
+  return useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () =>
+    store ? selector(store.getState()) : null,
   );
 }
 

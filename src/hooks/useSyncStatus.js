@@ -1,4 +1,4 @@
-import {useReplicaSelector} from './useReplica';
+import useReplica, {useReplicaSelector} from './useReplica';
 
 const countEntries = (state, status) =>
   state.outbox.filter(entry => entry.status === status).length;
@@ -13,8 +13,12 @@ function getStatus({hasProblem, isOnline, isBusy}) {
   return isBusy ? 'sending' : 'synced';
 }
 
-export const useHasDownloaded = () =>
-  useReplicaSelector(state => state.cache.revision > 0);
+/** Whether the stored books are still being read into memory. */
+export const useIsLoadingBooks = () => useReplica() === null;
+
+/** Whether the first download has yet to end. */
+export const useIsDownloading = () =>
+  useReplicaSelector(state => state.cache.revision === 0);
 
 /** The state of redux/syncSlice.js. It changes with every pull. */
 export const useSyncDetails = () => useReplicaSelector(state => state.sync);

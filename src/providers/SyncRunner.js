@@ -1,33 +1,36 @@
 // Drives the replica's sync with React Query: a long poll while in front, and the outbox whenever it has work.
 import {createSelector} from '@reduxjs/toolkit';
-import {
-  QueryClient,
-  QueryClientProvider,
-  useQuery,
-} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import useDevice from '~hooks/useDevice';
 import useReplica, {useReplicaSelector} from '~hooks/useReplica';
+import useToday from '~hooks/useToday';
 import {syncStateChanged} from '~redux/syncSlice';
 import {findNextEntry} from '~services/changeDependencies';
 
 const LONG_POLL_SECONDS = 25;
 const RETRY_INTERVAL_MS = 3000;
+const HOME_TOTALS_DELAY_MS = 400;
+
+// A pull makes the books apply every unsent change again, so pulls are spaced out while there are many.
+const PULL_DELAY_MS_PER_ENTRY = 20;
+const MAX_PULL_DELAY_MS = 10_000;
+
+const createRefetchInterval = getDelayMs => query =>
+  query.state.status === 'error' ? RETRY_INTERVAL_MS : getDelayMs();
+
+function getPullDelayMs({outbox}) {
+  const {length} = outbox.filter(entry => entry.status === 'pending');
+  return Math.min(1 + length * PULL_DELAY_MS_PER_ENTRY, MAX_PULL_DELAY_MS);
+}
 
 const REPEATING_QUERY_OPTIONS = {
-  refetchInterval: query =>
-    query.state.status === 'error' ? RETRY_INTERVAL_MS : 1,
+  refetchInterval: createRefetchInterval(() => 1),
   refetchIntervalInBackground: true,
   notifyOnChangeProps: [],
   gcTime: 0,
 };
-
-// The replica tracks connectivity and retries itself.
-const createQueryClient = () =>
-  new QueryClient({
-    defaultOptions: {queries: {networkMode: 'always', retry: false}},
-  });
 
 const selectIsConnected = state => state.sync.isConnected;
 const selectHasSaveFailed = state => state.sync.hasSaveFailed;
@@ -41,6 +44,9 @@ const ChangePoller = () => {
   const {pullChanges, store} = useReplica();
   useQuery({
     ...REPEATING_QUERY_OPTIONS,
+    refetchInterval: createRefetchInterval(() =>
+      getPullDelayMs(store.getState()),
+    ),
     queryKey: ['changes'],
     async queryFn({signal}) {
       // Neither the first pull nor the one after a failure waits, so that the status is known at once.
@@ -76,10 +82,27 @@ const SaveRetrier = () => {
   return null;
 };
 
-const SyncRunner = ({children}) => {
+const HomeTotalsSaver = ({isInForeground}) => {
+  const {saveHomeTotals} = useReplica();
+  const today = useToday();
+  const cursor = useReplicaSelector(state => state.cache.cursor);
+  const outbox = useReplicaSelector(state => state.outbox);
+
+  useEffect(() => {
+    // Timers stop in the background, where the app may be ended at any time.
+    if (!isInForeground) {
+      saveHomeTotals(today);
+      return undefined;
+    }
+    const timer = setTimeout(() => saveHomeTotals(today), HOME_TOTALS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [saveHomeTotals, today, cursor, outbox, isInForeground]);
+  return null;
+};
+
+const SyncRunner = () => {
   const {connectivity} = useDevice();
   const {store} = useReplica();
-  const [queryClient] = useState(createQueryClient);
   const [isInForeground, setIsInForeground] = useState(true);
   const isConnected = useReplicaSelector(selectIsConnected);
   const hasPendingEntries = useReplicaSelector(selectHasPendingEntries);
@@ -101,12 +124,12 @@ const SyncRunner = ({children}) => {
   }, []);
 
   return (
-    <QueryClientProvider client={queryClient}>
+    <>
       {isConnected && isInForeground && <ChangePoller />}
       {isConnected && hasPendingEntries && <OutboxPoller />}
       {hasSaveFailed && <SaveRetrier />}
-      {children}
-    </QueryClientProvider>
+      <HomeTotalsSaver isInForeground={isInForeground} />
+    </>
   );
 };
 

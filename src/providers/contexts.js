@@ -3,8 +3,11 @@ import {createContext} from 'react';
 /** {device, api}, as handed to <App>. */
 export const DependenciesContext = createContext(null);
 
-/** The open replica, or null before the user has a business. */
+/** The open replica. It is null before the user has a business, and while the books load. */
 export const ReplicaContext = createContext(null);
+
+/** The totals from which Home shows its figures while the books load. */
+export const StoredHomeTotalsContext = createContext(null);
 
 export const TodayContext = createContext(null);
 

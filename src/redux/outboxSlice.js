@@ -1,6 +1,9 @@
 // Mirrors the outbox rows on disk. services/outbox.js writes the disk first and then dispatches.
 import {createSlice, original} from '@reduxjs/toolkit';
 
+export const compareEntries = (first, second) =>
+  first.sequence - second.sequence;
+
 function omitEntries(entries, ids) {
   const omittedIds = new Set(ids);
   return entries.filter(entry => !omittedIds.has(entry.id));
@@ -14,7 +17,7 @@ export const outboxSlice = createSlice({
     entriesSaved(draft, {payload: entries}) {
       const ids = entries.map(entry => entry.id);
       return [...omitEntries(original(draft), ids), ...entries].sort(
-        (first, second) => first.sequence - second.sequence,
+        compareEntries,
       );
     },
     entriesRemoved: (draft, {payload: ids}) =>

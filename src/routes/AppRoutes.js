@@ -2,17 +2,18 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import useSession from '~hooks/useSession';
-import {useHasDownloaded} from '~hooks/useSyncStatus';
+import {useIsDownloading} from '~hooks/useSyncStatus';
 import {onboardingScreens, signedOutScreens} from '~screens/auth';
 import DownloadScreen from '~screens/startup/DownloadScreen';
 import {useTheme} from '~theme';
 import {featureScreens} from './featureScreens';
 import MainTabs from './MainTabs';
+import {renderScreenLayout} from './renderScreenLayout';
 
 const Stack = createNativeStackNavigator();
 
 /** `screens` maps route names to components. The first is the initial route. */
-const ScreenStack = ({screens}) => {
+const ScreenStack = ({screens, screenLayout}) => {
   const {colors, scheme} = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -21,7 +22,9 @@ const ScreenStack = ({screens}) => {
   };
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{headerShown: false}}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
@@ -31,10 +34,13 @@ const ScreenStack = ({screens}) => {
 };
 
 const BusinessRoutes = () =>
-  useHasDownloaded() ? (
-    <ScreenStack screens={{Tabs: MainTabs, ...featureScreens}} />
-  ) : (
+  useIsDownloading() ? (
     <DownloadScreen />
+  ) : (
+    <ScreenStack
+      screens={{Tabs: MainTabs, ...featureScreens}}
+      screenLayout={renderScreenLayout}
+    />
   );
 
 const AppRoutes = () => {

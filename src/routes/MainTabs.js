@@ -5,13 +5,17 @@ import MoreScreen from '~screens/more/MoreScreen';
 import {CustomerListScreen} from '~screens/parties/PartyListScreen';
 import TripListScreen from '~screens/trips/TripListScreen';
 import FloatingTabBar from './FloatingTabBar';
+import {renderScreenLayout} from './renderScreenLayout';
 
 const Tabs = createBottomTabNavigator();
 
 const renderTabBar = props => <FloatingTabBar {...props} />;
 
 const MainTabs = () => (
-  <Tabs.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+  <Tabs.Navigator
+    screenOptions={{headerShown: false}}
+    screenLayout={renderScreenLayout}
+    tabBar={renderTabBar}>
     <Tabs.Screen name="Home" component={HomeScreen} />
     <Tabs.Screen name="Trips" component={TripListScreen} />
     <Tabs.Screen name="Customers" component={CustomerListScreen} />

@@ -5,13 +5,26 @@ import {
   decodeRow,
   encodeRow,
 } from './storageFormats';
-import {listKeys, readRows, removeKeys, writeRows} from './storageRows';
+import {
+  listKeys,
+  readBatches,
+  removeKeys,
+  splitIntoBatches,
+  writeRows,
+} from './storageRows';
 
-const CACHE_PREFIX = 'cache:';
+export const CACHE_PREFIX = 'cache:';
 const CURSOR_ROW = 'cursor';
 
 // Android cannot read back a row over 2 MB. A character takes up to 3 bytes.
 const MAX_ROW_LENGTH = 200_000;
+
+// About 500 records, which the app parses and posts without a visible pause.
+const ROWS_PER_READ = 5;
+
+const getPrefix = ({businessId}) => `${CACHE_PREFIX}${businessId}:`;
+
+export const getCursorKey = session => getPrefix(session) + CURSOR_ROW;
 
 const countItems = buckets =>
   Object.values(buckets).reduce((count, items) => count + items.length, 0);
@@ -39,26 +52,44 @@ export async function deleteCaches(storage) {
   ]);
 }
 
-async function readCache(storage, prefix) {
-  const rows = await readRows(storage, prefix);
-  const cursorRow = rows.find(row => row.name === CURSOR_ROW);
+async function readCache(storage, prefix, onItemsRead) {
+  const keys = await listKeys(storage, prefix);
+  const cursorKey = prefix + CURSOR_ROW;
   const buckets = {};
   const rowCounts = {};
-  if (!cursorRow) {
+  let cursorData;
+  if (!keys.includes(cursorKey)) {
     await deleteCaches(storage);
     return {rowCounts};
   }
-  for (const {name, text} of rows.filter(row => row !== cursorRow)) {
+
+  function readRow({name, text}) {
+    if (name === CURSOR_ROW) {
+      cursorData = decodeRow(CACHE_CURSOR_FORMAT, text);
+      return;
+    }
     const [bucketKey, index] = name.split('.');
     const items = decodeRow(CACHE_BUCKET_FORMAT, text) ?? [];
-    buckets[bucketKey] = [...(buckets[bucketKey] ?? []), ...items];
+    buckets[bucketKey] = (buckets[bucketKey] ?? []).concat(items);
     rowCounts[bucketKey] = Math.max(
       rowCounts[bucketKey] ?? 0,
       Number(index) + 1,
     );
+    onItemsRead(items);
   }
-  const {cursor, revision, itemCount} =
-    decodeRow(CACHE_CURSOR_FORMAT, cursorRow.text) ?? {};
+
+  // Oldest first, so that the books mostly append to their sorted lists.
+  const bucketKeys = keys
+    .filter(key => key !== cursorKey)
+    .map(key => ({key, bucket: parseInt(key.slice(prefix.length), 10)}))
+    .sort((first, second) => first.bucket - second.bucket)
+    .map(({key}) => key);
+  await readBatches(storage, {
+    prefix,
+    keyBatches: splitIntoBatches([cursorKey, ...bucketKeys], ROWS_PER_READ),
+    onRows: rows => rows.forEach(readRow),
+  });
+  const {cursor, revision, itemCount} = cursorData ?? {};
   if (countItems(buckets) !== itemCount) {
     throw new Error(
       `The cache is corrupt: it has ${countItems(buckets)} readable items, but itemCount is ${itemCount}.`,
@@ -70,10 +101,17 @@ async function readCache(storage, prefix) {
   };
 }
 
-/** Rejects when the cache is unreadable or corrupt, so that part of the books never passes for all of them. */
-export async function openCacheStorage(storage, {businessId}) {
-  const prefix = `${CACHE_PREFIX}${businessId}:`;
-  const {storedState, rowCounts} = await readCache(storage, prefix);
+/**
+ * `onItemsRead(items)` gets the stored items a few at a time. Rejects when the cache is unreadable or corrupt, so
+ * that part of the books never passes for all of them.
+ */
+export async function openCacheStorage(storage, session, onItemsRead) {
+  const prefix = getPrefix(session);
+  const {storedState, rowCounts} = await readCache(
+    storage,
+    prefix,
+    onItemsRead,
+  );
   let savedState = storedState ?? {buckets: {}, cursor: null, revision: 0};
 
   function toBucketRows(bucketKey, items) {

@@ -8,7 +8,10 @@ export function createChangeQueue({outbox, projection, clock, createId}) {
   // Later than every known row, so that a slow clock cannot sort a new row before older ones.
   const createEnteredAt = () =>
     new Date(
-      Math.max(clock.now(), Date.parse(projection.getLatestEnteredAt()) + 1),
+      Math.max(
+        clock.now(),
+        Date.parse(projection.getSnapshot().getLatestEnteredAt()) + 1,
+      ),
     ).toISOString();
 
   /** Returns {record, entry}, or throws a DomainError. `entry` is null when the change has no effect. */

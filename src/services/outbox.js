@@ -1,6 +1,6 @@
 // The durable queue of this user's changes. Each entry is its own row, written before the store learns of it.
 import {getDefinition} from '@yolkasa/books/records/index';
-import {entriesRemoved, entriesSaved} from '~redux/outboxSlice';
+import {compareEntries, entriesRemoved, entriesSaved} from '~redux/outboxSlice';
 import {createSerialQueue} from './serialQueue';
 import {decodeRow, encodeRow, OUTBOX_FORMAT} from './storageFormats';
 import {readRows, removeKeys, StorageError, writeRows} from './storageRows';
@@ -16,7 +16,10 @@ export async function readOutbox(storage, session) {
     ({name, text}) => ({name, data: decodeRow(OUTBOX_FORMAT, text)}),
   );
   return {
-    entries: rows.map(row => row.data).filter(isEntry),
+    entries: rows
+      .map(row => row.data)
+      .filter(isEntry)
+      .sort(compareEntries),
     unreadableEntryIds: rows
       .filter(row => !isEntry(row.data))
       .map(row => row.name),

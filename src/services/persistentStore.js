@@ -1,11 +1,9 @@
 // Opens the replica's store from the device's storage, and keeps its cache and drafts saved.
 import {createReplicaStore} from '~redux/replicaStore';
 import {syncStateChanged} from '~redux/syncSlice';
-import {openCacheStorage} from './cacheStorage';
 import {createSerialQueue} from './serialQueue';
 
-export async function openPersistentStore({storage, session, draftStorage}) {
-  const cacheStorage = await openCacheStorage(storage, session);
+export async function openPersistentStore({cacheStorage, draftStorage}) {
   const enqueue = createSerialQueue();
   let isClosed = false;
   const {store, persistor} = await createReplicaStore({

@@ -1,11 +1,11 @@
 // Keeps the in-memory books equal to the cached records with the outbox's changes applied on top.
 import {toDay} from '@yolkasa/books/days';
 import {DomainError} from '@yolkasa/books/errors';
-import {createBooks} from '@yolkasa/books/store/createBooks';
 import {evaluateChange} from '@yolkasa/books/store/evaluateChange';
 import {getRecordKey} from './changeDependencies';
 
-const listUnconfirmedEntries = ({outbox, cache}) =>
+/** Returns the entries whose results the cache does not hold yet. */
+export const listUnconfirmedEntries = ({outbox, cache}) =>
   outbox.filter(({status, revision}) =>
     status === 'sent'
       ? revision === null || revision > cache.revision
@@ -38,21 +38,13 @@ function diffBuckets(previous, buckets) {
   ];
 }
 
-export function createProjection({store, session, createId}) {
-  const books = createBooks();
+/** `books` must already hold the records of the store's cache. */
+export function createProjection({store, books, session, createId}) {
   const listeners = new Set();
-  let appliedState = {cache: {buckets: {}}};
+  let appliedState = {cache: store.getState().cache};
   let appliedEntries = [];
   let undoWrites = [];
-  let latestEnteredAt = '1970-01-01T00:00:00.000Z';
   let snapshot;
-
-  function putRecord(write) {
-    books.put(write);
-    if (write.record?.enteredAt > latestEnteredAt) {
-      latestEnteredAt = write.record.enteredAt;
-    }
-  }
 
   function evaluateEntry({change, queuedAt}) {
     const today = toDay(queuedAt);
@@ -74,7 +66,7 @@ export function createProjection({store, session, createId}) {
           ...write,
           record: books.get(write.type, write.id) ?? null,
         });
-        putRecord(write);
+        books.put(write);
       }
     } catch (error) {
       // A change that no longer applies is left out here; the server decides whether it is rejected.
@@ -122,9 +114,9 @@ export function createProjection({store, session, createId}) {
     appliedState = state;
     appliedEntries = entries;
     if (!isAppendOnly) {
-      undoWrites.reverse().forEach(putRecord);
+      undoWrites.reverse().forEach(books.put);
       undoWrites = [];
-      cacheWrites.forEach(putRecord);
+      cacheWrites.forEach(books.put);
     }
     entriesToApply.forEach(applyEntry);
     if (!isAppendOnly || entriesToApply.length > 0) {
@@ -146,7 +138,6 @@ export function createProjection({store, session, createId}) {
       );
       return (undoWrite ? undoWrite.record : books.get(type, id)) ?? null;
     },
-    getLatestEnteredAt: () => latestEnteredAt,
     evaluateEntry,
     subscribe(listener) {
       listeners.add(listener);

@@ -24,7 +24,7 @@ export async function openReplica({
   clock = systemClock,
   createId = createUuid,
 }) {
-  const localState = await openLocalState({storage, session, createId});
+  const localState = await openLocalState({storage, session, clock, createId});
   const {store, outbox, projection, saveState} = localState;
   const services = {
     store,
@@ -81,6 +81,7 @@ export async function openReplica({
     pullChanges,
     sendOutbox,
     saveState,
+    saveHomeTotals: localState.saveHomeTotals,
 
     /** Sends a change that needs the server's answer, after the outbox. Repeat `key` when trying again. */
     async sendOnlineChange(change, key = createId()) {

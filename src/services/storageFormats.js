@@ -2,6 +2,7 @@
 // To change a format, append a function that converts `data` from the previous version.
 export const CACHE_CURSOR_FORMAT = {migrations: []};
 export const CACHE_BUCKET_FORMAT = {migrations: []};
+export const HOME_TOTALS_FORMAT = {migrations: []};
 export const OUTBOX_FORMAT = {migrations: []};
 export const DRAFT_FORMAT = {migrations: []};
 

@@ -20,17 +20,40 @@ export async function listKeys(storage, prefix) {
   return keys.filter(key => key.startsWith(prefix));
 }
 
-/** Returns [{name, text}], where `name` is the key without `prefix`. */
-export async function readRows(storage, prefix) {
-  const keys = await listKeys(storage, prefix);
-  const textsByKey = {};
-  for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
-    Object.assign(textsByKey, await storage.getMany(batch));
-  }
+async function readBatch(storage, prefix, keys) {
+  const textsByKey = await storage.getMany(keys);
   return keys.map(key => ({
     name: key.slice(prefix.length),
     text: textsByKey[key],
   }));
+}
+
+/**
+ * Calls `onRows([{name, text}])` for each batch of keys, where `name` is the key without `prefix`. The storage
+ * reads the next batch meanwhile, and waiting for it lets the app handle taps and render.
+ */
+export async function readBatches(storage, {prefix, keyBatches, onRows}) {
+  let rows = [];
+  const handleRows = async () => onRows(rows);
+  for (const keys of keyBatches) {
+    [rows] = await Promise.all([
+      readBatch(storage, prefix, keys),
+      handleRows(),
+    ]);
+  }
+  await handleRows();
+}
+
+/** Returns every [{name, text}] under `prefix`. */
+export async function readRows(storage, prefix) {
+  const keys = await listKeys(storage, prefix);
+  const allRows = [];
+  await readBatches(storage, {
+    prefix,
+    keyBatches: splitIntoBatches(keys, MAX_KEYS_PER_CALL),
+    onRows: rows => allRows.push(...rows),
+  });
+  return allRows;
 }
 
 /** Writes `rows`, [{name, text}], in one call, which the storage applies as one transaction. */

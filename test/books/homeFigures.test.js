@@ -1,6 +1,11 @@
-import {getPeriod} from '@yolkasa/books/days';
+import {addDays, getPeriod} from '@yolkasa/books/days';
 import {getCashBook} from '@yolkasa/books/figures/cashBook';
-import {getHomeSummary} from '@yolkasa/books/figures/homeSummary';
+import {getDashboard} from '@yolkasa/books/figures/dashboard';
+import {
+  buildHomeSummary,
+  getHomeSummary,
+  getHomeTotals,
+} from '@yolkasa/books/figures/homeSummary';
 import {getPayables, getReceivables} from '@yolkasa/books/figures/openBalances';
 import {getPeriodEntries} from '@yolkasa/books/figures/periodEntries';
 import {getPeriodReport} from '@yolkasa/books/figures/periodReport';
@@ -65,9 +70,23 @@ describe('on the demo firm, Home agrees with', () => {
     ).toBe(summary.cash);
   });
 
-  test('its own copy stored as JSON', () => {
-    expect(JSON.parse(JSON.stringify(summary))).toEqual(summary);
-  });
+  test.each([0, 1, 12, 45, 400])(
+    'the books %i days after its totals were stored',
+    dayCount => {
+      const storedTotals = JSON.parse(
+        JSON.stringify(getHomeTotals(books, TODAY)),
+      );
+      const day = addDays(TODAY, dayCount);
+      const {rows, overdue} = getReceivables(books, day);
+
+      expect(buildHomeSummary(storedTotals, day)).toMatchObject({
+        ...getDashboard(books, day),
+        overdue,
+        debtorCount: rows.length,
+        overdueDebtorCount: rows.filter(row => row.overdue > 0).length,
+      });
+    },
+  );
 });
 
 describe('the summary', () => {

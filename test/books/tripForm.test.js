@@ -118,3 +118,25 @@ test('the list counts a cancelled trip but does not total it', () => {
     profit: 800,
   });
 });
+
+test("the trip list's totals follow changes made after they were first read", () => {
+  const {books, createRecord, updateRecord, runAction} = createSampleBooks();
+  const [edited, cancelled, deleted] = [1, 2, 3].map(() =>
+    createRecord('trips'),
+  );
+  filterTrips(books, {status: 'all'});
+
+  updateRecord('trips', edited.id, {freightPrice: 700});
+  runAction('trips', cancelled.id, 'cancel');
+  runAction('trips', deleted.id, 'delete');
+  createRecord('trips', {
+    freightPrice: 300,
+    costs: [{kind: 'toll', amount: 50}],
+  });
+
+  expect(filterTrips(books, {status: 'all'})).toMatchObject({
+    counts: {all: 3, planned: 2, cancelled: 1},
+    freight: 1000,
+    profit: 950,
+  });
+});

@@ -75,7 +75,7 @@ const BalanceCard = ({
   );
 };
 
-/** `summary` comes from getHomeSummary. */
+/** `summary` comes from useHomeSummary. */
 const BalanceCards = ({summary}) => {
   const {t} = useTranslation();
   const format = useFormat();

@@ -16,10 +16,10 @@ import {FORM_ROUTES} from '~routes/recordRoutes';
 
 const STEP_TYPES = ['vehicles', 'drivers', 'customers', 'trips'];
 
-const FirstSteps = ({books}) => {
+const FirstSteps = ({summary}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isDone = type => books.list(type).length > 0;
+  const isDone = type => summary.usedRecordTypes.includes(type);
   const nextType = STEP_TYPES.find(type => !isDone(type));
 
   return (

@@ -12,7 +12,7 @@ import {
 import useFormat from '~hooks/useFormat';
 import {joinDetails} from '~translations/formatter';
 
-/** `summary` comes from getHomeSummary. */
+/** `summary` comes from useHomeSummary. */
 const HomeHeader = ({summary, actions}) => {
   const {t} = useTranslation();
   const format = useFormat();

@@ -1,12 +1,11 @@
-import {getHomeSummary} from '@yolkasa/books/figures/homeSummary';
 import Settings from 'lucide-react-native/icons/settings';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton, Screen, ScrollBody} from '~components';
 import useBooks from '~hooks/useBooks';
-import useToday from '~hooks/useToday';
+import useHomeSummary from '~hooks/useHomeSummary';
 import FloatingMicButton from '~screens/assistant/FloatingMicButton';
+import LoadingIndicator from '~screens/startup/LoadingIndicator';
 import SyncButton from '~screens/sync/SyncButton';
 import BalanceCards from './BalanceCards';
 import FirstSteps from './FirstSteps';
@@ -22,9 +21,8 @@ const MIC_CLEARANCE = 90;
 const HomeScreen = ({navigation}) => {
   const {t} = useTranslation();
   const books = useBooks();
-  const today = useToday();
-  const summary = useMemo(() => getHomeSummary(books, today), [books, today]);
-  const hasTrips = books.list('trips').length > 0;
+  const summary = useHomeSummary(books);
+  const hasTrips = summary.usedRecordTypes.includes('trips');
 
   return (
     <Screen>
@@ -32,7 +30,7 @@ const HomeScreen = ({navigation}) => {
         summary={summary}
         actions={
           <>
-            <SyncButton />
+            {books && <SyncButton />}
             <IconButton
               icon={Settings}
               label={t('navigation.Settings')}
@@ -42,12 +40,18 @@ const HomeScreen = ({navigation}) => {
         }
       />
       <ScrollBody contentStyle={styles.content}>
-        {!hasTrips && <FirstSteps books={books} />}
+        {!hasTrips && <FirstSteps summary={summary} />}
         <QuickActions />
         <BalanceCards summary={summary} />
-        <ToDoList books={books} summary={summary} />
-        {hasTrips && <RecentTrips books={books} />}
-        <ListLinks />
+        {books ? (
+          <>
+            <ToDoList books={books} summary={summary} />
+            {hasTrips && <RecentTrips books={books} />}
+            <ListLinks />
+          </>
+        ) : (
+          <LoadingIndicator />
+        )}
       </ScrollBody>
       <FloatingMicButton />
     </Screen>

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BrandMark, Button, Card, Text} from '~components';
 import useSession from '~hooks/useSession';
 import {spacing, useTheme} from '~theme';
+import LoadingIndicator from './LoadingIndicator';
 
 const StartupLayout = ({children}) => {
   const {colors} = useTheme();
@@ -42,7 +43,6 @@ export const StartupCard = ({title, message, children}) => {
 /** Shown while the stored books load. With `onRetry`, it says that they could not be read. */
 const StartupScreen = ({onRetry}) => {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   return onRetry ? (
     <StartupCard
       title={t('sync.storageUnreadableTitle')}
@@ -51,10 +51,7 @@ const StartupScreen = ({onRetry}) => {
     </StartupCard>
   ) : (
     <StartupLayout>
-      <ActivityIndicator
-        color={colors.onHeader}
-        aria-label={t('common.loading')}
-      />
+      <LoadingIndicator color="onHeader" />
     </StartupLayout>
   );
 };
