@@ -26,12 +26,13 @@ export const listLinkableFuelEntries = (books, {vehicleId, date, tripId}) =>
     listLinkedTrips(books, entry.id).every(trip => trip.id === tripId),
   );
 
+const isUnlinkedFuelLine = line => line.kind === 'fuel' && !line.fuelEntryId;
+
 const listUnlinkedLines = trip =>
   trip.costs
     .filter(
       line =>
-        line.kind === 'fuel' &&
-        !line.fuelEntryId &&
+        isUnlinkedFuelLine(line) &&
         (line.paidBy || trip.status !== 'cancelled'),
     )
     .map(line => ({trip, line}));
@@ -50,7 +51,7 @@ function listEqualAmounts(books, from) {
   const linesByKey = new Map();
   const trips = sliceByDate(books.list('trips'), {
     from: addDays(from, -MATCH_WINDOW_DAYS),
-  });
+  }).filter(trip => trip.costs.some(isUnlinkedFuelLine));
   for (const match of trips.flatMap(listUnlinkedLines)) {
     const key = `${match.trip.vehicleId}/${match.line.amount}`;
     linesByKey.set(key, [...(linesByKey.get(key) ?? []), match]);

@@ -13,8 +13,8 @@ const INDEXED_FIELDS = {
 
 /** Functions of the books, each of which builds one index. */
 export const INDEX_BUILDERS = [
+  getTripTotals,
   ...Object.entries(INDEXED_FIELDS).flatMap(([type, fields]) =>
     fields.map(field => books => books.listValues(type, field)),
   ),
-  getTripTotals,
 ];

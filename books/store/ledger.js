@@ -26,37 +26,37 @@ export function createLedger() {
   const dailyTotalsByDate = new Map();
   const dailyTotals = [];
 
-  function ensurePartyAccount({partyType, partyId}) {
-    const accounts = partyAccounts[partyType];
-    if (!accounts.has(partyId)) {
-      accounts.set(partyId, createAccount());
-    }
-    return accounts.get(partyId);
+  function addPartyAccount({partyType, partyId}) {
+    const account = createAccount();
+    partyAccounts[partyType].set(partyId, account);
+    return account;
   }
 
-  function ensureDailyTotal(date) {
-    if (!dailyTotalsByDate.has(date)) {
-      const dailyTotal = {date, income: 0, expense: 0};
-      dailyTotalsByDate.set(date, dailyTotal);
-      insertSorted(dailyTotals, dailyTotal, (first, second) =>
-        compareStrings(first.date, second.date),
-      );
-    }
-    return dailyTotalsByDate.get(date);
+  function addDailyTotal(date) {
+    const dailyTotal = {date, income: 0, expense: 0};
+    dailyTotalsByDate.set(date, dailyTotal);
+    insertSorted(dailyTotals, dailyTotal, (first, second) =>
+      compareStrings(first.date, second.date),
+    );
+    return dailyTotal;
   }
 
   /** `sign` is 1 to add the entry and -1 to remove it. */
   function updateAccounts(entry, sign) {
-    const {kind, amount, effect, cashEffect} = entry;
+    const {date, kind, amount, effect, cashEffect} = entry;
     if (effect !== 0) {
-      updateAccount(ensurePartyAccount(entry), entry, effect, sign);
+      const account =
+        partyAccounts[entry.partyType].get(entry.partyId) ??
+        addPartyAccount(entry);
+      updateAccount(account, entry, effect, sign);
     }
     if (cashEffect !== 0) {
       updateAccount(generalAccounts.cash, entry, cashEffect, sign);
     }
     if (kind === 'income' || kind === 'expense') {
       updateAccount(generalAccounts[kind], entry, amount, sign);
-      ensureDailyTotal(entry.date)[kind] += sign * amount;
+      const dailyTotal = dailyTotalsByDate.get(date) ?? addDailyTotal(date);
+      dailyTotal[kind] += sign * amount;
     }
   }
 

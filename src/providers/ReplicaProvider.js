@@ -9,6 +9,7 @@ import {readHomeTotals} from '~services/homeTotalsStorage';
 import {openReplica} from '~services/replica';
 import {createSerialQueue} from '~services/serialQueue';
 import {ReplicaContext, StoredHomeTotalsContext} from './contexts';
+import IndexBuilder from './IndexBuilder';
 import QueryProvider from './QueryProvider';
 import SyncRunner from './SyncRunner';
 
@@ -55,6 +56,7 @@ const ReplicaProvider = ({children}) => {
       <StoredHomeTotalsContext value={homeTotals}>
         <QueryProvider>
           {replica && <SyncRunner />}
+          {replica && <IndexBuilder />}
           {children}
         </QueryProvider>
       </StoredHomeTotalsContext>
