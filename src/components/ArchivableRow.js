@@ -7,8 +7,8 @@ import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import useChanges from '~hooks/useChanges';
 import {sizes, useTheme} from '~theme';
-import Button from './Button';
 import Icon from './Icon';
+import IconButton from './IconButton';
 import ListRow from './ListRow';
 import Text from './Text';
 
@@ -25,8 +25,7 @@ const ArchivableRow = ({type, record, onPress, ...rowProps}) => {
 
   if (record.archived) {
     const restoreButton = (
-      <Button
-        compact
+      <IconButton
         kind="secondary"
         icon={ArchiveRestore}
         label={t('common.restore')}

@@ -1,4 +1,5 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import useIsNarrowLayout from '~hooks/useIsNarrowLayout';
 import {radii, sizes, spacing, useTheme} from '~theme';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -28,6 +29,7 @@ const Button = ({
 }) => {
   const {colors} = useTheme();
   const {background, border, content} = KINDS[kind];
+  const isIconHidden = useIsNarrowLayout() && Boolean(flex || compact);
   return (
     <Touchable
       aria-busy={isLoading}
@@ -40,7 +42,7 @@ const Button = ({
       ]}
       {...props}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {Icon && !isLoading && (
+      {Icon && !isLoading && !isIconHidden && (
         <Icon
           size={compact ? sizes.smallIcon : sizes.icon}
           color={colors[content]}

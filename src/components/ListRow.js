@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import useIsNarrowLayout from '~hooks/useIsNarrowLayout';
 import {sizes, spacing} from '~theme';
 import {joinDetails} from '~translations/formatter';
 import {CARD_PADDING} from './Card';
@@ -31,6 +32,7 @@ const ListRow = ({
   ...props
 }) => {
   const {t} = useTranslation();
+  const isIconHidden = useIsNarrowLayout() && Boolean(value || trailing);
   const Container = onPress ? Touchable : View;
   const details = joinDetails(subtitle, isPending && t('common.waitingToSend'));
 
@@ -38,7 +40,7 @@ const ListRow = ({
     <View style={styles.row}>
       <Container style={styles.main} onPress={onPress} {...props}>
         {leading}
-        {icon && (
+        {icon && !isIconHidden && (
           <View style={isPending && styles.pending}>
             <IconBadge icon={icon} tone={tone} />
           </View>

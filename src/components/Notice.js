@@ -7,18 +7,25 @@ import {Row} from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// Below this width the action moves under the message.
+const MIN_CONTENT_WIDTH = 164;
+
 /** An inline message with an optional action. */
 const Notice = ({message, tone = 'info', icon, actionLabel, onAction}) => {
   const {colors} = useTheme();
   const isProblem = tone === 'negative' || tone === 'warning';
   return (
     <Row
+      wrap
+      justify="flex-end"
       role={tone === 'negative' ? 'alert' : undefined}
       style={[styles.notice, {backgroundColor: colors[`${tone}Surface`]}]}>
-      <Icon icon={icon ?? (isProblem ? TriangleAlert : Info)} color={tone} />
-      <Text variant="label" color={tone} style={styles.message}>
-        {message}
-      </Text>
+      <Row style={styles.content}>
+        <Icon icon={icon ?? (isProblem ? TriangleAlert : Info)} color={tone} />
+        <Text variant="label" color={tone} style={styles.message}>
+          {message}
+        </Text>
+      </Row>
       {actionLabel && (
         <Touchable style={styles.action} onPress={onAction}>
           <Text
@@ -36,15 +43,19 @@ const Notice = ({message, tone = 'info', icon, actionLabel, onAction}) => {
 
 const styles = StyleSheet.create({
   notice: {
-    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radii.button,
+  },
+  content: {
+    flexGrow: 1,
+    flexBasis: MIN_CONTENT_WIDTH,
+    minHeight: sizes.touchTarget,
   },
   message: {flex: 1, paddingVertical: spacing.sm},
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   actionLabel: {textDecorationLine: 'underline'},

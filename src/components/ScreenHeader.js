@@ -6,17 +6,18 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import useIsNarrowLayout from '~hooks/useIsNarrowLayout';
 import {radii, sizes, spacing, useTheme} from '~theme';
 import IconButton from './IconButton';
 import SearchInput from './SearchInput';
 import {Column, Row} from './Stack';
 import Text from './Text';
 
-function getTitleVariant({length}) {
+function getTitleVariant({length}, isNarrowLayout) {
   if (length > 32) {
     return 'strong';
   }
-  return length > 18 ? 'section' : 'title';
+  return length > 18 || isNarrowLayout ? 'section' : 'title';
 }
 
 /** `search` comes from useSearch. Its field replaces `children` while open; `footer` always shows. */
@@ -35,6 +36,7 @@ const ScreenHeader = ({
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const isTab = navigation.getState().type === 'tab';
 
   return (
@@ -57,7 +59,7 @@ const ScreenHeader = ({
         {leading}
         <Column fill>
           <Text
-            variant={getTitleVariant(title)}
+            variant={getTitleVariant(title, isNarrowLayout)}
             color="onHeader"
             role="heading"
             numberOfLines={3}>

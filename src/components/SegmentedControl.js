@@ -21,7 +21,7 @@ const SegmentedControl = ({label, options, value, onChange, disabled}) => (
 
 const styles = StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  option: {flexGrow: 1, maxWidth: '100%'},
+  option: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm},
 });
 
 export default SegmentedControl;

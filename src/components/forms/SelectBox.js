@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
+import {spacing} from '~theme';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -30,7 +31,7 @@ const SelectBox = ({
     <Touchable
       aria-label={`${label}: ${displayText}`}
       disabled={disabled}
-      style={[boxStyle, style]}
+      style={[boxStyle, styles.box, style]}
       onPress={openPicker}>
       <Text
         variant="input"
@@ -44,6 +45,10 @@ const SelectBox = ({
   );
 };
 
-const styles = StyleSheet.create({text: {flex: 1}});
+const styles = StyleSheet.create({
+  // Tighter than a text input, so that a plate fits on one line of a half-width field.
+  box: {gap: 0, paddingRight: spacing.sm},
+  text: {flex: 1},
+});
 
 export default SelectBox;
