@@ -7,10 +7,12 @@ import {useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 import useBooks from './useBooks';
 import useChanges from './useChanges';
+import useDraftDateChoice from './useDraftDateChoice';
 import useFeedback from './useFeedback';
 import useForm from './useForm';
 import useReplica from './useReplica';
 import useSaveEdit from './useSaveEdit';
+import useToday from './useToday';
 
 /** Returns the server's errors for the rejected values that the user has not changed yet. */
 const pickUnfixedErrors = ({fieldErrors}, rejectedFields, values) =>
@@ -41,6 +43,8 @@ const useRecordForm = ({
   const {submitChange, rejections} = useReplica();
   const saveEdit = useSaveEdit(type, id, submitChange);
   const changes = useChanges();
+  const today = useToday();
+  const chooseDraftDate = useDraftDateChoice();
   const record = useBooks().get(type, id);
   const [initialRecord] = useState(record);
   const {schema} = getDefinition(type);
@@ -62,6 +66,17 @@ const useRecordForm = ({
     return rejections.replaceChange(rejection.entryId, id ? update : creation);
   }
 
+  /** A form started on an earlier day still holds that day as its default date. Resolves null when the user cancels. */
+  async function confirmDefaultDate(fields, baseFields) {
+    const defaultsToToday = !id && !prefill?.date && defaults?.date === today;
+    const isOutdated = fields.date === baseFields.date && fields.date !== today;
+    if (!defaultsToToday || !isOutdated) {
+      return fields;
+    }
+    const date = await chooseDraftDate(fields.date);
+    return date ? {...fields, date} : null;
+  }
+
   function closeForm() {
     form.removeDraft();
     if (navigation.isFocused()) {
@@ -79,12 +94,13 @@ const useRecordForm = ({
     draftKey: rejection
       ? undefined
       : `${type}:${id ?? JSON.stringify(prefill ?? {})}`,
-    async onSubmit(fields, baseFields) {
+    async onSubmit(enteredFields, baseFields) {
       // A tap during the closing transition arrives after the save.
-      if (
-        !navigation.isFocused() ||
-        (confirmSave && !(await confirmSave(fields)))
-      ) {
+      if (!navigation.isFocused()) {
+        return;
+      }
+      const fields = await confirmDefaultDate(enteredFields, baseFields);
+      if (!fields || (confirmSave && !(await confirmSave(fields)))) {
         return;
       }
       await saveFields(fields, baseFields);
