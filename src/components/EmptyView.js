@@ -30,7 +30,7 @@ export const EmptyView = ({
   </Column>
 );
 
-export const NoMatchesView = () => {
+export const NoMatchesView = ({actionLabel, onAction}) => {
   const {t} = useTranslation();
   return (
     <EmptyView
@@ -38,6 +38,8 @@ export const NoMatchesView = () => {
       tone="neutral"
       title={t('common.noMatches')}
       message={t('common.noMatchesHint')}
+      actionLabel={actionLabel}
+      onAction={onAction}
     />
   );
 };

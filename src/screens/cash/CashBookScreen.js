@@ -3,6 +3,7 @@ import {
   getCashBook,
   groupCashRowsByDay,
 } from '@yolkasa/books/figures/cashBook';
+import {getOpeningCashFields} from '@yolkasa/books/figures/openingCash';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,7 +14,6 @@ import {
   EmptyView,
   List,
   NoMatchesView,
-  Notice,
   RECORD_ICONS,
   Screen,
   SectionHeading,
@@ -25,6 +25,7 @@ import useSearch from '~hooks/useSearch';
 import {spacing} from '~theme';
 import CashBookHeader from './CashBookHeader';
 import CashRow, {describeCashEntry} from './CashRow';
+import NegativeCashNotice from './NegativeCashNotice';
 
 /** Flattens the days for the list: a heading, then the day's rows as one card. */
 const toListItems = days =>
@@ -83,10 +84,14 @@ const CashBookScreen = ({navigation}) => {
       />
     );
 
+  const addOpeningCash = () =>
+    navigation.navigate('CashEntryForm', {
+      prefill: getOpeningCashFields(books),
+    });
+  const showAllDates = () => dateFilter.setSelection({});
+
   function renderEmpty() {
     if (!hasEntries) {
-      const addOpeningCash = () =>
-        navigation.navigate('CashEntryForm', {prefill: {reason: 'opening'}});
       return (
         <EmptyView
           icon={RECORD_ICONS['cash-entries']}
@@ -98,7 +103,10 @@ const CashBookScreen = ({navigation}) => {
       );
     }
     return matcher ? (
-      <NoMatchesView />
+      <NoMatchesView
+        actionLabel={range.from && t('common.searchAllDates')}
+        onAction={showAllDates}
+      />
     ) : (
       <EmptyView
         icon={CalendarX}
@@ -106,7 +114,7 @@ const CashBookScreen = ({navigation}) => {
         title={t('cash.noMovements')}
         message={t('cash.noMovementsHint')}
         actionLabel={t('common.showAll')}
-        onAction={() => dateFilter.setSelection({})}
+        onAction={showAllDates}
       />
     );
   }
@@ -128,12 +136,7 @@ const CashBookScreen = ({navigation}) => {
           hasEntries && (
             <>
               {cashOnHand < 0 && (
-                <Notice
-                  tone="warning"
-                  message={t('cash.belowZero')}
-                  actionLabel={t('cash.count.title')}
-                  onAction={() => navigation.navigate('CashCount')}
-                />
+                <NegativeCashNotice onAddOpeningCash={addOpeningCash} />
               )}
               <DateFilterChips
                 filter={dateFilter}

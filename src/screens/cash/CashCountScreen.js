@@ -3,7 +3,9 @@ import {
   getCashBalance,
   getCountDifference,
 } from '@yolkasa/books/figures/cashBook';
+import {hasOpeningCash} from '@yolkasa/books/figures/openingCash';
 import {cashCountSchema} from '@yolkasa/books/records/cashEntries';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Card,
@@ -13,6 +15,7 @@ import {
   NumberField,
   Screen,
   ScreenHeader,
+  SegmentedControl,
   SubmitBar,
 } from '~components';
 import useBooks from '~hooks/useBooks';
@@ -21,6 +24,8 @@ import useFeedback from '~hooks/useFeedback';
 import useForm from '~hooks/useForm';
 import useFormat from '~hooks/useFormat';
 import useToday from '~hooks/useToday';
+
+const SURPLUS_REASONS = ['opening', 'other'];
 
 function getOutcome({amount, reason, direction}) {
   if (amount === 0) {
@@ -36,10 +41,22 @@ const CashCountScreen = ({navigation}) => {
   const today = useToday();
   const {showToast} = useFeedback();
   const {saveChange} = useChanges();
+  const [surplusReason, setSurplusReason] = useState('opening');
+
+  // Until opening cash is entered, a surplus is more likely that cash than income.
+  const canBeOpeningCash = ({direction}) =>
+    direction === 'in' && !hasOpeningCash(books);
+
+  function getDifference(countedAmount) {
+    const difference = getCountDifference(books, countedAmount);
+    return canBeOpeningCash(difference)
+      ? {...difference, reason: surplusReason}
+      : difference;
+  }
 
   async function saveCount({countedAmount}) {
     const fields = {
-      ...getCountDifference(books, countedAmount),
+      ...getDifference(countedAmount),
       date: today,
       note: t('cash.count.note', {amount: format.money(countedAmount)}),
     };
@@ -63,9 +80,7 @@ const CashCountScreen = ({navigation}) => {
   });
   const {countedAmount} = form.values;
   const difference =
-    typeof countedAmount === 'number'
-      ? getCountDifference(books, countedAmount)
-      : null;
+    typeof countedAmount === 'number' ? getDifference(countedAmount) : null;
 
   return (
     <Screen>
@@ -86,6 +101,17 @@ const CashCountScreen = ({navigation}) => {
             label={t('cash.count.counted')}
             hint={t('cash.count.hint')}
           />
+          {difference && canBeOpeningCash(difference) && (
+            <SegmentedControl
+              label={t('fields.reason')}
+              options={SURPLUS_REASONS.map(value => ({
+                value,
+                label: t(`cashReasons.${value}.in`),
+              }))}
+              value={surplusReason}
+              onChange={setSurplusReason}
+            />
+          )}
         </Card>
         {difference && (
           <Notice

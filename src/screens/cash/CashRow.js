@@ -12,8 +12,11 @@ export function describeCashEntry(entry, context) {
     omitsMethod: true,
   });
   const subject = partyName ?? plate;
-  const reason = subject ? label : context.t(`recordTypes.${entry.recordType}`);
-  return {icon, title: subject ?? label, subtitle: joinDetails(reason, note)};
+  if (subject) {
+    return {icon, title: subject, subtitle: joinDetails(label, note)};
+  }
+  const typeName = context.t(`recordTypes.${entry.recordType}`);
+  return {icon, title: label, subtitle: note || typeName};
 }
 
 const CashRow = ({books, entry, balance}) => {

@@ -21,7 +21,8 @@ export default {
   after: 'Cash afterwards',
   afterBelowZero: 'Cash will be below zero',
   belowZero:
-    'Cash is below zero. The opening cash or a collection may be missing.',
+    'Cash is below zero. A collection or a withdrawal from the bank may be missing.',
+  openingMissing: 'Cash is below zero, and no opening cash has been entered.',
   deleteTitle: 'Delete this entry?',
   deleteMessage:
     'It is removed from the cash book, and the cash on hand changes.',

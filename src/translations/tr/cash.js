@@ -21,7 +21,8 @@ export default {
   after: 'İşlem sonrası kasa',
   afterBelowZero: 'Kasa eksiye düşecek',
   belowZero:
-    'Kasa ekside. Açılış kasası ya da bir tahsilat girilmemiş olabilir.',
+    'Kasa ekside. Bir tahsilat ya da bankadan çekilen para girilmemiş olabilir.',
+  openingMissing: 'Kasa ekside. Açılış kasasını henüz girmediniz.',
   deleteTitle: 'Hareket silinsin mi?',
   deleteMessage: 'Kasa defterinden çıkar ve kasadaki nakit değişir.',
   emptyTitle: 'Kasada ne kadar var?',
