@@ -17,27 +17,29 @@ function buildPages({activity, layout, t, format}) {
   const orderAmounts = ({increases, decreases}) =>
     isIncreaseFirst ? [increases, decreases] : [decreases, increases];
 
-  const toTableRow = row => {
-    const amounts = orderAmounts(sumMovements([row], effectField)).map(
-      amount => (amount ? format.money(amount) : ''),
+  const formatAmounts = rows =>
+    orderAmounts(sumMovements(rows, effectField)).map(amount =>
+      amount ? format.money(amount) : '',
     );
-    return {
-      balance: row.balance,
-      cells: [
-        format.numericDay(row.entry.date),
-        describeRow(row.entry),
-        ...amounts,
-        formatBalance(row.balance),
-      ],
-    };
-  };
+  const openingMovements = layout.isOpeningInTotals
+    ? [{entry: {[effectField]: activity.opening}}]
+    : [];
+  const toTableRow = row => ({
+    balance: row.balance,
+    cells: [
+      format.numericDay(row.entry.date),
+      describeRow(row.entry),
+      ...formatAmounts([row]),
+      formatBalance(row.balance),
+    ],
+  });
   const pages = paginateRows(
     activity.rows.map(toTableRow).reverse(),
     LINES_PER_PAGE,
   );
-  const totals = orderAmounts(sumMovements(activity.rows, effectField)).map(
-    amount => format.money(amount),
-  );
+  const totals = orderAmounts(
+    sumMovements([...openingMovements, ...activity.rows], effectField),
+  ).map(amount => format.money(amount));
   const totalRow = {
     isEmphasized: true,
     cells: [
@@ -56,8 +58,7 @@ function buildPages({activity, layout, t, format}) {
       cells: [
         '',
         t('documents.broughtForward'),
-        '',
-        '',
+        ...formatAmounts(index === 0 ? openingMovements : []),
         formatBalance(broughtForward),
       ],
     };
@@ -70,7 +71,8 @@ function buildPages({activity, layout, t, format}) {
 }
 
 /**
- * `layout` is a memoized {effectField, isIncreaseFirst, amountLabels, describeRow, formatBalance, footnote?}.
+ * `layout` is a memoized {effectField, isIncreaseFirst, amountLabels, describeRow, formatBalance,
+ * isOpeningInTotals?, footnote?}.
  * `summary` goes beside `party` on the first page, and `children` above the preview.
  */
 const AccountDocumentScreen = ({

@@ -128,7 +128,9 @@ const PartyListScreen = ({partyType, navigation, route}) => {
           ) : (
             <EmptyView
               icon={RECORD_ICONS[type]}
-              title={t(`parties.${partyType}.emptyTitle`)}
+              title={t(
+                `parties.${partyType}.${archivedCount > 0 ? 'allArchived' : 'emptyTitle'}`,
+              )}
               message={t(`parties.${partyType}.emptyMessage`)}
               actionLabel={t(`parties.${partyType}.add`)}
               onAction={openForm}

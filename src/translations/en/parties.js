@@ -8,6 +8,7 @@ export default {
     deleteTitle: 'Delete this customer?',
     outstanding: 'Receivables',
     statement: 'Statement',
+    allArchived: 'All customers are archived',
     emptyTitle: 'No customers yet',
     emptyMessage: 'Add the firms you haul for, and see who owes you what.',
     noEntriesHint:
@@ -22,6 +23,7 @@ export default {
     deleteTitle: 'Delete this driver?',
     outstanding: 'You owe drivers',
     statement: 'Driver ledger',
+    allArchived: 'All drivers are archived',
     emptyTitle: 'No drivers yet',
     emptyMessage:
       'Add your drivers to follow their advances, salary and earnings.',
@@ -36,6 +38,7 @@ export default {
     deleteTitle: 'Delete this supplier?',
     outstanding: 'You owe suppliers',
     statement: 'Statement',
+    allArchived: 'All suppliers are archived',
     emptyTitle: 'No suppliers yet',
     emptyMessage: 'Add the fuel station or garage where you buy on account.',
     noEntriesHint: 'Put fuel or an expense on this account, and it shows here.',

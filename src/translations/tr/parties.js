@@ -8,6 +8,7 @@ export default {
     deleteTitle: 'Müşteri silinsin mi?',
     outstanding: 'Toplam alacak',
     statement: 'Cari ekstre',
+    allArchived: 'Tüm müşteriler arşivde',
     emptyTitle: 'Henüz müşteri yok',
     emptyMessage:
       'Yükünü taşıdığınız firmaları ekleyin; kimden ne alacağınız olduğunu görün.',
@@ -23,6 +24,7 @@ export default {
     deleteTitle: 'Şoför silinsin mi?',
     outstanding: 'Şoförlere borcunuz',
     statement: 'Şoför hesabı',
+    allArchived: 'Tüm şoförler arşivde',
     emptyTitle: 'Henüz şoför yok',
     emptyMessage:
       'Avans, maaş ve hakedişlerini izlemek için şoförlerinizi ekleyin.',
@@ -38,6 +40,7 @@ export default {
     deleteTitle: 'Tedarikçi silinsin mi?',
     outstanding: 'Tedarikçilere borcunuz',
     statement: 'Cari ekstre',
+    allArchived: 'Tüm tedarikçiler arşivde',
     emptyTitle: 'Henüz tedarikçi yok',
     emptyMessage: 'Veresiye çalıştığınız istasyonu ya da tamirciyi ekleyin.',
     noEntriesHint: 'Bu hesaba yakıt ya da gider yazdığınızda burada görünür.',

@@ -164,7 +164,7 @@ export default {
     freight: 'Navlun',
     payout: 'Ödeme',
     refund: 'İade',
-    reimbursement: 'Masraf iadesi',
+    reimbursement: 'Cebinden ödedi',
     salary: 'Maaş',
     voidCredit: '{{number}} iptal kaydı',
     voidInvoice: '{{number}} · iptal',

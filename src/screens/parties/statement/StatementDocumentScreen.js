@@ -32,6 +32,8 @@ export const StatementDocument = ({
       effectField: 'effect',
       // What raises a customer's balance is a debit; what raises a driver's or supplier's is a credit.
       isIncreaseFirst: partyType === 'customer',
+      // An accountant checks that total debits less total credits is the balance.
+      isOpeningInTotals: true,
       amountLabels: [t('parties.document.debit'), t('parties.document.credit')],
       footnote: t('parties.document.legend'),
       formatBalance: balance =>

@@ -35,9 +35,9 @@ const Statement = ({partyType, party}) => {
   const {range} = dateFilter;
   const partyId = party.id;
   const isCustomer = partyType === 'customer';
-  const hasHistory =
-    party.openingBalance !== 0 ||
-    books.getPartyAccount(partyType, partyId).entries.length > 0;
+  const [firstEntry] = books.getPartyAccount(partyType, partyId).entries;
+  const hasOpeningBalance = party.openingBalance !== 0;
+  const hasHistory = hasOpeningBalance || firstEntry !== undefined;
 
   const statement = useMemo(
     () => getStatement(books, {partyType, partyId, ...range}),
@@ -62,7 +62,11 @@ const Statement = ({partyType, party}) => {
     [books, isCustomer, partyId],
   );
 
-  const openingLabel = range.from
+  // The opening balance has no date, so on its own it is not brought forward from one.
+  const isBroughtForward =
+    Boolean(range.from) &&
+    (!hasOpeningBalance || firstEntry?.date < range.from);
+  const openingLabel = isBroughtForward
     ? t('parties.broughtForward', {date: format.day(range.from)})
     : t('fields.openingBalance');
   const renderRow = ({entry, balance}) =>
