@@ -27,6 +27,7 @@ import TripActionList from './TripActionList';
 import {TripCostList, TripProfitCard} from './TripFigures';
 import TripStatusPill from './TripStatusPill';
 import useTripActions from './useTripActions';
+import useTripCopyActions from './useTripCopyActions';
 
 const MAIN_ACTIONS = {
   planned: {name: 'complete', icon: Check},
@@ -39,7 +40,10 @@ const TripDetail = ({trip}) => {
   const format = useFormat();
   const books = useBooks();
   const openRecord = useOpenRecord();
-  const actions = useTripActions(books, trip);
+  const actions = {
+    ...useTripActions(books, trip),
+    ...useTripCopyActions(books, trip),
+  };
   const {customer, vehicle, driver, invoice} = getTripReferences(books, trip);
   const mainAction = MAIN_ACTIONS[trip.status];
 
@@ -114,7 +118,7 @@ const TripDetail = ({trip}) => {
 
 const TripDetailScreen = ({route}) => {
   const trip = useExistingRecord('trips', route.params.id);
-  return trip ? <TripDetail trip={trip} /> : <Screen />;
+  return trip ? <TripDetail key={trip.id} trip={trip} /> : <Screen />;
 };
 
 export default TripDetailScreen;

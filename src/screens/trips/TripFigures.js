@@ -18,13 +18,18 @@ export const TripProfitCard = ({books, trip}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const profit = getTripProfit(books, trip);
+  const isCancelled = trip.status === 'cancelled';
   const rate = trip.ratePerTonne ? ` × ${format.money(trip.ratePerTonne)}` : '';
 
   return (
     <Card gap="sm">
-      <ProfitFigures profit={profit} />
-      <CostSplitBar profit={profit} />
-      <Divider />
+      {!isCancelled && (
+        <>
+          <ProfitFigures profit={profit} />
+          <CostSplitBar profit={profit} />
+          <Divider />
+        </>
+      )}
       {trip.tonnage !== null && (
         <DetailRow
           label={t('fields.tonnage')}
@@ -39,7 +44,7 @@ export const TripProfitCard = ({books, trip}) => {
         label={t('fields.costs')}
         value={format.money(profit.totalCosts)}
       />
-      {profit.defaultDriverPay > 0 && (
+      {!isCancelled && profit.defaultDriverPay > 0 && (
         <DetailRow
           label={t('costKinds.driverPay')}
           value={format.money(profit.defaultDriverPay)}

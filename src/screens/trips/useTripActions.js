@@ -1,8 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  getRepeatFields,
-  getReturnFields,
-} from '@yolkasa/books/figures/tripSuggestions';
 import {useTranslation} from 'react-i18next';
 import useChanges from '~hooks/useChanges';
 import useFeedback from '~hooks/useFeedback';
@@ -45,10 +41,6 @@ const useTripActions = (books, trip) => {
         t('trips.takeOffAccountDone'),
       ),
     edit: () => navigation.navigate('TripForm', {id}),
-    repeat: () =>
-      navigation.navigate('TripForm', {prefill: getRepeatFields(books, trip)}),
-    createReturn: () =>
-      navigation.navigate('TripForm', {prefill: getReturnFields(books, trip)}),
     invoice: () =>
       navigation.navigate('InvoiceForm', {customerId: trip.customerId}),
   };
