@@ -71,6 +71,7 @@ const ExpenseFormScreen = ({route}) => {
             name="amount"
             variant="subtitle"
             label={t('fields.amount')}
+            autoFocus={values.amount === null}
           />
           <SelectField
             name="category"

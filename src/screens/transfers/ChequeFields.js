@@ -1,6 +1,6 @@
 import {CHEQUE_STATUSES} from '@yolkasa/books/records/collections';
 import {useTranslation} from 'react-i18next';
-import {ChoiceField, DateField} from '~components';
+import {ChoiceField, DateField, Row} from '~components';
 import useToday from '~hooks/useToday';
 
 const ChequeFields = ({form: {values, record}}) => {
@@ -9,12 +9,16 @@ const ChequeFields = ({form: {values, record}}) => {
   const status = values.chequeStatus ?? 'held';
   return (
     <>
-      <DateField
-        allowsFuture
-        name="dueDate"
-        label={t('fields.dueDate')}
-        value={values.dueDate ?? values.date}
-      />
+      <Row gap="md" align="flex-start">
+        <DateField fill name="date" label={t('fields.date')} />
+        <DateField
+          fill
+          allowsFuture
+          name="dueDate"
+          label={t('fields.dueDate')}
+          value={values.dueDate ?? values.date}
+        />
+      </Row>
       {record && (
         <ChoiceField
           name="chequeStatus"

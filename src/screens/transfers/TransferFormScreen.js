@@ -20,7 +20,6 @@ import {
 } from '~components';
 import useBooks from '~hooks/useBooks';
 import useFormat from '~hooks/useFormat';
-import {FORM_ROUTES} from '~routes/recordRoutes';
 import BalancePreview from './BalancePreview';
 import ChequeFields from './ChequeFields';
 import PartyFields from './PartyFields';
@@ -28,7 +27,7 @@ import useTransferForm from './useTransferForm';
 
 const TRANSFER_TYPES = ['collections', 'payments'];
 
-const TransferFormScreen = ({type, navigation, route}) => {
+const TransferFormScreen = ({type, route}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const books = useBooks();
@@ -40,6 +39,10 @@ const TransferFormScreen = ({type, navigation, route}) => {
   const canChangeDirection =
     !record &&
     (!prefill || (values.partyType !== 'customer' && !prefill.amount));
+  const isCustomerCheque =
+    type === 'collections' &&
+    values.partyType === 'customer' &&
+    values.method === 'cheque';
   const preview = values.partyId
     ? previewTransfer(books, type, values, record)
     : null;
@@ -58,10 +61,7 @@ const TransferFormScreen = ({type, navigation, route}) => {
               label: t(`recordTypes.${value}`),
             }))}
             value={type}
-            onChange={value =>
-              value !== type &&
-              navigation.replace(FORM_ROUTES[value], {prefill})
-            }
+            onChange={value => value !== type && form.changeDirection(value)}
           />
         )}
         <Card>
@@ -70,6 +70,7 @@ const TransferFormScreen = ({type, navigation, route}) => {
             name="amount"
             variant="subtitle"
             label={t('fields.amount')}
+            autoFocus={prefill?.kind === 'advance'}
           />
           {preview?.settlingAmount > 0 && (
             <Button
@@ -91,7 +92,7 @@ const TransferFormScreen = ({type, navigation, route}) => {
               value={form.kind}
               options={DRIVER_PAYMENT_KINDS.map(value => ({
                 value,
-                label: t(`entries.${value}`),
+                label: t(`transfers.kinds.${value}`),
               }))}
             />
           )}
@@ -103,10 +104,11 @@ const TransferFormScreen = ({type, navigation, route}) => {
               label: t(`methods.${value}`),
             }))}
           />
-          <DateField name="date" label={t('fields.date')} />
-          {type === 'collections' &&
-            values.partyType === 'customer' &&
-            values.method === 'cheque' && <ChequeFields form={form} />}
+          {isCustomerCheque ? (
+            <ChequeFields form={form} />
+          ) : (
+            <DateField name="date" label={t('fields.date')} />
+          )}
           <TextField name="note" label={t('fields.note')} />
         </Card>
         <RecordActions

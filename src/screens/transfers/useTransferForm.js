@@ -5,10 +5,12 @@ import {
   suggestPaymentKind,
 } from '@yolkasa/books/figures/transfers';
 import {PARTY_RECORD_TYPES} from '@yolkasa/books/records/parties';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import useBooks from '~hooks/useBooks';
 import useRecordForm from '~hooks/useRecordForm';
 import useToday from '~hooks/useToday';
+import {FORM_ROUTES} from '~routes/recordRoutes';
 import useTransferConfirmation from './useTransferConfirmation';
 
 const DEFAULT_PARTY_TYPES = {collections: 'customer', payments: 'driver'};
@@ -18,7 +20,7 @@ const useTransferForm = type => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const books = useBooks();
-  const {id, prefill} = useRoute().params ?? {};
+  const {id, prefill, enteredValues} = useRoute().params ?? {};
   const partyType = prefill?.partyType ?? DEFAULT_PARTY_TYPES[type];
   const partyId =
     prefill?.partyId ?? findOnlyActiveId(books, PARTY_RECORD_TYPES[partyType]);
@@ -49,7 +51,25 @@ const useTransferForm = type => {
     }),
   });
 
-  return {...form, kind: toFields(form.values).kind};
+  const {setValues} = form;
+
+  useEffect(() => {
+    if (enteredValues) {
+      setValues(enteredValues);
+    }
+  }, [enteredValues, setValues]);
+
+  /** Opens the form of `otherType` in place of this one, with what the user has typed. */
+  function changeDirection(otherType) {
+    const {amount, date, note} = form.values;
+    form.removeDraft();
+    navigation.replace(FORM_ROUTES[otherType], {
+      prefill,
+      enteredValues: amount || note ? {amount, date, note} : undefined,
+    });
+  }
+
+  return {...form, kind: toFields(form.values).kind, changeDirection};
 };
 
 export default useTransferForm;

@@ -12,6 +12,8 @@ export default {
     'Log each fill with its odometer reading to see what every lorry burns.',
   lastReading: 'Last reading: {{odometer}} on {{date}}',
   startReading: 'Starting reading: {{odometer}}',
+  implausibleDistance:
+    'That is {{distance}} since the last fill. Check the reading.',
   sinceLastFill: 'Since last fill',
   consumption: 'Consumption',
   pricePerLitre: 'Per litre',

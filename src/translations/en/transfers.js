@@ -17,6 +17,7 @@ export default {
     deleteTitle: 'Delete this payment?',
     repeatMessage: '{{amount}} to {{name}} is already recorded on {{date}}.',
   },
+  kinds: {advance: 'Advance', payout: 'Payment'},
   fullBalance: 'Full balance {{amount}}',
   remaining: {
     owesYou: 'Will still owe you',

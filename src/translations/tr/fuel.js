@@ -12,6 +12,8 @@ export default {
     'Her dolumu kilometresiyle girin; hangi aracın ne yaktığını görün.',
   lastReading: 'Son kilometre: {{odometer}}, {{date}}',
   startReading: 'Başlangıç kilometresi: {{odometer}}',
+  implausibleDistance:
+    'Son dolumdan beri {{distance}} gidilmiş görünüyor. Kilometreyi kontrol edin.',
   sinceLastFill: 'Gidilen yol',
   consumption: 'Tüketim',
   pricePerLitre: 'Litre fiyatı',

@@ -18,13 +18,14 @@ export default {
     deleteTitle: 'Ödeme silinsin mi?',
     repeatMessage: '{{name}} için {{date}} tarihli {{amount}} ödeme zaten var.',
   },
+  kinds: {advance: 'Avans', payout: 'Maaş/hakediş'},
   fullBalance: 'Tüm bakiye {{amount}}',
   remaining: {
     owesYou: 'Kalan alacağınız',
     youOwe: 'Kalan borcunuz',
     settled: 'Hesap kapanacak',
   },
-  repeatTitle: 'Aynı kayıt olabilir mi?',
+  repeatTitle: 'Daha önce girilmiş olabilir',
   saveAnyway: 'Yine de kaydet',
   deleteMessage: '{{amount}} ekstreden çıkar ve bakiye değişir.',
   deleteCashMessage:

@@ -13,6 +13,7 @@ import {
   CheckField,
   DateField,
   Form,
+  Notice,
   NumberField,
   RecordActions,
   RecordField,
@@ -30,6 +31,9 @@ import PayerFields from './PayerFields';
 import TimeField from './TimeField';
 import TripLinks from './TripLinks';
 import useFuelForm from './useFuelForm';
+
+// Beyond the range of a lorry's tanks. A reading with an extra digit would block every later entry.
+const MAX_PLAUSIBLE_DISTANCE_KM = 5000;
 
 const FuelForm = ({entryId, isNew}) => {
   const {t} = useTranslation();
@@ -88,6 +92,14 @@ const FuelForm = ({entryId, isNew}) => {
             label={t('fields.odometer')}
             hint={vehicle && describeLastReading()}
           />
+          {distance > MAX_PLAUSIBLE_DISTANCE_KM && (
+            <Notice
+              tone="warning"
+              message={t('fuel.implausibleDistance', {
+                distance: format.kilometres(distance),
+              })}
+            />
+          )}
           <Row gap="md" align="flex-start">
             <NumberField
               fill
