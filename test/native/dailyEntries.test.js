@@ -25,6 +25,7 @@ const DAY_MS = 86_400_000;
 let owner;
 let firm;
 let cancelledTrip;
+let bouncedCheque;
 let debtor;
 let navigation;
 
@@ -50,6 +51,10 @@ beforeAll(async () => {
   });
   debtor = {partyType: 'customer', partyId};
   await firm.createDebit({customerId: partyId, amount: 75_000});
+  bouncedCheque = await firm.createCollection({method: 'cheque'});
+  await owner.patch(`/collections/${bouncedCheque.id}`, {
+    chequeStatus: 'bounced',
+  });
   const supplier = await owner.create('/suppliers', {
     title: 'Kemalpaşa Petrol',
   });
@@ -100,7 +105,9 @@ test('a cash search without matches can be widened to all dates', async () => {
   await fillField('Search', '7400');
   await pressText('Search all dates');
 
-  expect(screen.getByTestId('cash-row')).toHaveTextContent(/35 ABC 123/);
+  expect(
+    within(screen.getByTestId('cash-row')).getByText('35 ABC 123'),
+  ).toBeTruthy();
 });
 
 describe('a trip', () => {
@@ -152,6 +159,13 @@ test('changing a collection to a payment keeps the typed amount', async () => {
 
   expect(screen.getByText('Save payment')).toBeTruthy();
   expect(screen.getByLabelText('Amount').props.value).toBe('₺500.00');
+});
+
+test('the preview credits a bounced cheque that is changed to cash', async () => {
+  await openRoute('CollectionForm', {id: bouncedCheque.id});
+  await pressText('Cash');
+
+  expect(screen.getByTestId('balance-after').props.children).toBe('₺5,000.00');
 });
 
 test('an odometer reading with an extra digit shows a warning', async () => {

@@ -43,8 +43,10 @@ const TransferFormScreen = ({type, route}) => {
     type === 'collections' &&
     values.partyType === 'customer' &&
     values.method === 'cheque';
+  // A cheque's status stays in the form after the method changes, and is not saved.
+  const chequeStatus = isCustomerCheque ? values.chequeStatus : null;
   const preview = values.partyId
-    ? previewTransfer(books, type, values, record)
+    ? previewTransfer(books, type, {...values, chequeStatus}, record)
     : null;
 
   return (

@@ -19,7 +19,7 @@ export default {
   pricePerLitre: 'Litre fiyatı',
   partialShort: 'Kısmi dolum',
   partialHint: 'Litresi sonraki tam dolumla birlikte hesaplanır.',
-  timePlaceholder: 'İsteğe bağlı',
+  timePlaceholder: 'Varsa',
   invalidTime: 'Saati 14:30 gibi girin.',
   sameDayHint:
     'Aynı gün başka bir dolum var. Dolumlar saate göre sıralanır; saati olmayan sona gelir.',
