@@ -85,7 +85,12 @@ const STATEMENTS = [
      ${defineForeignKey('supplier_id', 'suppliers')},
      ${defineForeignKey('driver_id', 'drivers')}`,
   ),
-  createIndexes('fuel', [LIST_ORDER, 'vehicle_id, date']),
+  createIndexes('fuel', [
+    LIST_ORDER,
+    'vehicle_id, date',
+    'supplier_id',
+    'driver_id',
+  ]),
 
   createRecordTable(
     'invoices',
