@@ -1,5 +1,6 @@
 // Bearer tokens. Only their hashes are stored.
 import {hash, randomBytes} from 'node:crypto';
+import {createBatchLoader} from '../database/batchLoader.js';
 import {notifyBusiness} from '../sync/changeListener.js';
 import {MS_PER_DAY, MS_PER_HOUR} from './durations.js';
 
@@ -17,17 +18,15 @@ export async function createSession({db, clock}, userId) {
   return token;
 }
 
-/** Returns the session with its user and membership, or undefined when the token is unknown or expired. */
-export async function findSession({db, clock}, token) {
-  const tokenHash = hashToken(token);
-  const now = clock.now();
-  const session = await db('sessions')
+/** Returns a Map from token hash to session, for the sessions that have not expired. */
+async function findSessions({db, clock}, tokenHashes) {
+  const sessions = await db('sessions')
     .join('users', 'users.id', 'sessions.userId')
     .leftJoin('members', 'members.userId', 'users.id')
     .leftJoin('businesses', 'businesses.id', 'members.businessId')
-    .where({tokenHash})
-    .where('lastUsedAt', '>', new Date(now - SESSION_IDLE_TIMEOUT_MS))
-    .first(
+    .whereRaw('token_hash = any(?)', [tokenHashes])
+    .where('lastUsedAt', '>', new Date(clock.now() - SESSION_IDLE_TIMEOUT_MS))
+    .select(
       'tokenHash',
       'sessions.userId',
       'lastUsedAt',
@@ -38,13 +37,31 @@ export async function findSession({db, clock}, token) {
       'role',
       'salariesAccruedThrough',
     );
-  // Refreshed hourly at most, so that reads do not each cost a write.
-  if (session && now - Date.parse(session.lastUsedAt) > MS_PER_HOUR) {
-    await db('sessions')
-      .where({tokenHash})
-      .update({lastUsedAt: new Date(now)});
-  }
-  return session;
+  return new Map(sessions.map(session => [session.tokenHash, session]));
+}
+
+/**
+ * Returns `findSession(token)`, which resolves with the session, its user and its membership, or with undefined
+ * when the token is unknown or expired. Simultaneous requests share one query.
+ */
+export function createSessionFinder(services) {
+  const {db, clock} = services;
+  const loadSession = createBatchLoader(tokenHashes =>
+    findSessions(services, tokenHashes),
+  );
+
+  return async token => {
+    const tokenHash = hashToken(token);
+    const session = await loadSession(tokenHash);
+    const now = clock.now();
+    // Refreshed hourly at most, so that reads do not each cost a write.
+    if (session && now - Date.parse(session.lastUsedAt) > MS_PER_HOUR) {
+      await db('sessions')
+        .where({tokenHash})
+        .update({lastUsedAt: new Date(now)});
+    }
+    return session;
+  };
 }
 
 export const deleteSession = (db, tokenHash) =>

@@ -1,7 +1,7 @@
 // Authenticates every request. A route is for members only unless its `config.access` says otherwise.
 import {DomainError} from '@yolkasa/books/errors';
 import {assertPermission} from '@yolkasa/books/roles';
-import {findSession} from '../accounts/sessions.js';
+import {createSessionFinder} from '../accounts/sessions.js';
 
 const REAUTHENTICATION_DELAY_MS = 1000;
 
@@ -10,7 +10,7 @@ export async function authenticateRequest(request) {
   const token = /^Bearer (\S+)$/i.exec(
     request.headers.authorization ?? '',
   )?.[1];
-  const session = token && (await findSession(request.server.services, token));
+  const session = token && (await request.server.findSession(token));
   if (!session) {
     throw new DomainError('unauthorized');
   }
@@ -20,6 +20,7 @@ export async function authenticateRequest(request) {
 /** Route config: `access` is "public", "user" or "member"; `permission` is a key of the roles table. */
 export function addAccessControl(server) {
   const {clock} = server.services;
+  server.decorate('findSession', createSessionFinder(server.services));
   server.decorateRequest('session', null);
   server.decorateRequest('authenticatedAt', 0);
 
