@@ -19,12 +19,9 @@ const settingsSchema = Joi.object({
   SMTP_URL: Joi.string()
     .uri({scheme: ['smtp', 'smtps']})
     .required(),
-  MAIL_FROM: Joi.string()
-    .pattern(/\S@\S/)
-    .required()
-    .messages({
-      'string.pattern.base': '{#label} must contain an e-mail address',
-    }),
+  MAIL_FROM: Joi.string().pattern(/\S@\S/).required().messages({
+    'string.pattern.base': '{#label} must contain an e-mail address',
+  }),
   SPEECH_URL: Joi.string()
     .uri({scheme: ['http', 'https']})
     .empty(''),

@@ -2,8 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {toDay, toMonth} from '@yolkasa/books/days';
 import {createBusinessRecord} from '@yolkasa/books/records/business';
 import {lockUser} from '../accounts/users.js';
+import {runPlans} from '../database/plans.js';
 import {insertMember} from '../members/members.js';
-import {appendToChangeLog} from '../records/changeLog.js';
+import {planChangeLogAppend} from '../records/changeLog.js';
 import {insertBusiness} from './businessRepository.js';
 
 export function createBusiness({db, clock}, userId, fields) {
@@ -26,7 +27,7 @@ export function createBusiness({db, clock}, userId, fields) {
       role: 'owner',
       joinedAt: now,
     });
-    await appendToChangeLog(
+    const logPlan = planChangeLogAppend(
       {db: transaction, businessId: record.id},
       {
         revision: 1,
@@ -37,6 +38,7 @@ export function createBusiness({db, clock}, userId, fields) {
         writes: [write],
       },
     );
+    await runPlans(transaction, [logPlan]);
     return record;
   });
 }

@@ -2,13 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {updateBusiness} from '../business/businessRepository.js';
 import {notifyBusiness} from '../sync/changeListener.js';
 
-/** Records one change as `revision` and wakes the business's long polls when the transaction commits. */
-export async function appendToChangeLog(
+/** The plan records one change as `revision` and wakes the business's long polls when the transaction commits. */
+export function planChangeLogAppend(
   {db, businessId},
   {revision, changedAt, userId, action, before, writes},
 ) {
   const [{type, id: recordId, record: after}] = writes;
-  await db('changeLog').insert({
+  const logInsert = db('changeLog').insert({
     businessId,
     revision,
     id: randomUUID(),
@@ -20,7 +20,7 @@ export async function appendToChangeLog(
     before,
     after,
   });
-  await db('recordRevisions')
+  const revisionUpsert = db('recordRevisions')
     .insert(
       writes.map(write => ({
         businessId,
@@ -32,6 +32,8 @@ export async function appendToChangeLog(
     )
     .onConflict(['businessId', 'type', 'id'])
     .merge(['revision', 'isDeleted']);
-  await updateBusiness(db, businessId, {revision, changedAt});
-  await notifyBusiness(db, businessId);
+  const businessUpdate = updateBusiness(db, businessId, {revision, changedAt})
+    // A SELECT in a WITH query runs only if it is read, but RETURNING always runs.
+    .returning(notifyBusiness(db, businessId).wrap('(', ')'));
+  return {statements: [logInsert, revisionUpsert, businessUpdate]};
 }

@@ -7,9 +7,10 @@ import {toDay} from '@yolkasa/books/days';
 import {DomainError} from '@yolkasa/books/errors';
 import {confirmTurn} from '../assistant/turnRepository.js';
 import {lockBusiness} from '../business/businessRepository.js';
-import {appendToChangeLog} from './changeLog.js';
+import {planRowInsert, runPlans} from '../database/plans.js';
+import {planChangeLogAppend} from './changeLog.js';
 import {createSqlReader} from './sqlReader.js';
-import {storeWrite} from './storeWrite.js';
+import {addCreatedRevision, listWritePlans} from './writePlans.js';
 
 async function findStoredResult({db, businessId}, {key, requestHash}) {
   const stored = await db('idempotencyKeys').where({businessId, key}).first();
@@ -19,7 +20,8 @@ async function findStoredResult({db, businessId}, {key, requestHash}) {
   return stored && {record: stored.record, revision: stored.revision};
 }
 
-async function applyAndStore(
+/** Runs the rule and returns {record, revision, plans}, without writing anything. */
+async function planChange(
   scope,
   {business, revision: currentRevision},
   change,
@@ -31,24 +33,24 @@ async function applyAndStore(
     reader,
   );
   if (writes.length === 0) {
-    return {record, revision: currentRevision};
+    return {record, revision: currentRevision, plans: []};
   }
   const {action} = change;
   const before = action === 'create' ? null : await reader.getRecord(change);
   const revision = currentRevision + 1;
-  const storedWrites = [];
-  for (const write of writes) {
-    storedWrites.push(await storeWrite(scope, write, revision));
-  }
-  await appendToChangeLog(scope, {
-    revision,
-    changedAt: context.now,
-    userId: context.userId,
-    action,
-    before,
-    writes: storedWrites,
-  });
-  return {record: storedWrites[0].record, revision};
+  const storedWrites = writes.map(write => addCreatedRevision(write, revision));
+  const plans = [
+    ...storedWrites.flatMap(write => listWritePlans(scope, write, revision)),
+    planChangeLogAppend(scope, {
+      revision,
+      changedAt: context.now,
+      userId: context.userId,
+      action,
+      before,
+      writes: storedWrites,
+    }),
+  ];
+  return {record: storedWrites[0].record, revision, plans};
 }
 
 /**
@@ -80,17 +82,16 @@ export function commitChange(
       role,
       createId: randomUUID,
     };
-    const result = await applyAndStore(scope, locked, change, context);
+    const {plans, ...result} = await planChange(scope, locked, change, context);
     if (change.turnId) {
       await confirmTurn(scope, change);
     }
     if (idempotency) {
-      await transaction('idempotencyKeys').insert({
-        businessId,
-        ...idempotency,
-        ...result,
-      });
+      plans.push(
+        planRowInsert(scope, 'idempotencyKeys', [{...idempotency, ...result}]),
+      );
     }
+    await runPlans(transaction, plans);
     return result;
   });
 }

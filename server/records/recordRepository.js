@@ -1,6 +1,7 @@
 // Stores any record type in the table named after it. A `scope` is {db, businessId}.
 // Lines live in the table "<table>_<lineField>". Columns named fk_* only carry foreign keys.
 import {RECORD_TYPES} from '@yolkasa/books/records/index';
+import {planRowInsert, runPlans} from '../database/plans.js';
 
 const STORAGE_COLUMN_PATTERN = /^(businessId|parentId|position|fk[A-Z].*)$/;
 
@@ -50,36 +51,41 @@ export async function findRecord(scope, type, id) {
   return record;
 }
 
-async function insertLines({db, businessId}, type, parentId, lines) {
-  if (lines.length > 0) {
-    await db(getLineTableName(type)).insert(
-      lines.map((line, position) => ({
-        ...line,
-        businessId,
-        parentId,
-        position,
-      })),
-    );
-  }
-}
+const planLineInsert = (scope, type, parentId, lines) =>
+  planRowInsert(
+    scope,
+    getLineTableName(type),
+    lines.map((line, position) => ({...line, parentId, position})),
+  );
 
-export async function insertRecord(scope, type, record) {
+export function listInsertPlans(scope, type, record) {
   const {[RECORD_TYPES[type].lineField]: lines = [], ...row} = record;
-  await scope
-    .db(getTableName(type))
-    .insert({...row, businessId: scope.businessId});
-  await insertLines(scope, type, record.id, lines);
+  return [
+    planRowInsert(scope, getTableName(type), [row]),
+    planLineInsert(scope, type, record.id, lines),
+  ];
 }
 
-export async function updateRecord(scope, type, record) {
+/** Inserts only the record's own rows, with no rule, ledger entry or log row. */
+export const insertRecord = (scope, type, record) =>
+  runPlans(scope.db, listInsertPlans(scope, type, record));
+
+export function listUpdatePlans(scope, type, record) {
   const {lineField, isImmutable} = RECORD_TYPES[type];
   const {[lineField]: lines, id, ...row} = record;
-  await queryRecords(scope, type).where({id}).update(row);
-  if (lines && !isImmutable) {
-    await queryLines(scope, type).where({parentId: id}).delete();
-    await insertLines(scope, type, id, lines);
+  const rowPlan = {
+    statements: [queryRecords(scope, type).where({id}).update(row)],
+  };
+  if (!lines || isImmutable) {
+    return [rowPlan];
   }
+  return [
+    rowPlan,
+    {prerequisites: [queryLines(scope, type).where({parentId: id}).delete()]},
+    planLineInsert(scope, type, id, lines),
+  ];
 }
 
-export const deleteRecord = (scope, type, id) =>
-  queryRecords(scope, type).where({id}).delete();
+export const listDeletePlans = (scope, type, id) => [
+  {statements: [queryRecords(scope, type).where({id}).delete()]},
+];
