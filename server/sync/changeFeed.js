@@ -12,24 +12,53 @@ const PAGE_SIZE = 1000;
 const CURSOR_PATTERN =
   /^(?<position>\d{1,15})\.(?<startRevision>\d{1,15})\.(?<anchorRevision>\d{1,15})\.(?<anchorId>[\w-]+)$/;
 
-async function parseCursor({db, businessId}, cursor) {
+/** Returns the cursor's {position, startRevision}, with the `latest` log row. */
+async function resolveCursor({db, businessId}, cursor) {
   const parts = CURSOR_PATTERN.exec(cursor)?.groups;
-  const anchor =
-    parts &&
-    (await db('changeLog')
-      .where({businessId, revision: parts.anchorRevision})
-      .first('id'));
+  const queryLog = () => db('changeLog').where({businessId});
+  const latest = await queryLog()
+    .orderBy('revision', 'desc')
+    .first('revision', 'id', {
+      anchorId: queryLog()
+        .where({revision: parts?.anchorRevision ?? 0})
+        .select('id'),
+    });
+  if (!latest) {
+    throw new DomainError('unauthorized');
+  }
+  if (!cursor) {
+    return {latest, position: 0, startRevision: latest.revision};
+  }
   if (
-    !anchor ||
-    anchor.id !== parts.anchorId ||
+    !parts ||
+    parts.anchorId !== latest.anchorId ||
     Number(parts.position) > Number(parts.anchorRevision)
   ) {
     throw new DomainError('cursorExpired');
   }
   return {
+    latest,
     position: Number(parts.position),
     startRevision: Number(parts.startRevision),
   };
+}
+
+/** Returns one page of record revisions. It ends on a whole revision, so the records of one change arrive together. */
+async function fetchUnreadRows({db, businessId}, position) {
+  const queryUnreadRows = () =>
+    db('recordRevisions')
+      .where({businessId})
+      .where('revision', '>', position)
+      .orderBy('revision');
+  const rows = await queryUnreadRows().limit(PAGE_SIZE);
+  if (rows.length < PAGE_SIZE) {
+    return rows;
+  }
+  const {revision} = rows.at(-1);
+  return [
+    ...rows.filter(row => row.revision < revision),
+    ...(await queryUnreadRows().where({revision})),
+  ];
 }
 
 async function loadItems(scope, rows, today) {
@@ -60,29 +89,10 @@ async function loadItems(scope, rows, today) {
 
 /** Returns the page that follows `cursor`. `scope.db` must be a snapshot transaction. */
 export async function readChanges(scope, cursor, today) {
-  const {db, businessId} = scope;
-  const latest = await db('changeLog')
-    .where({businessId})
-    .orderBy('revision', 'desc')
-    .first('revision', 'id');
-  if (!latest) {
-    throw new DomainError('unauthorized');
-  }
-  const {position, startRevision} = cursor
-    ? await parseCursor(scope, cursor)
-    : {position: 0, startRevision: latest.revision};
-  const queryUnreadRows = () =>
-    db('recordRevisions')
-      .where({businessId})
-      .where('revision', '>', position)
-      .orderBy('revision');
-
-  // A page ends on a whole revision, so the records of one change arrive together.
-  const lastRow = await queryUnreadRows()
-    .offset(PAGE_SIZE - 1)
-    .first('revision');
-  const revision = lastRow?.revision ?? latest.revision;
-  const rows = await queryUnreadRows().where('revision', '<=', revision);
+  const {latest, position, startRevision} = await resolveCursor(scope, cursor);
+  const rows =
+    position < latest.revision ? await fetchUnreadRows(scope, position) : [];
+  const {revision} = rows.length < PAGE_SIZE ? latest : rows.at(-1);
   return {
     items: await loadItems(
       scope,
