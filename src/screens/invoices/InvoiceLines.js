@@ -5,6 +5,8 @@ import {Button, ListRow, RowGroup, SectionHeading, Text} from '~components';
 import useBooks from '~hooks/useBooks';
 import useFormat from '~hooks/useFormat';
 import useOpenRecord from '~hooks/useOpenRecord';
+import {joinDetails} from '~translations/formatter';
+import {splitLineDescription} from './splitLineDescription';
 
 const INITIAL_LINE_COUNT = 5;
 const LINE_PAGE_SIZE = 50;
@@ -19,15 +21,19 @@ const InvoiceLines = ({lines}) => {
   function renderLine(line, index) {
     // A void invoice's trip may have been deleted since.
     const trip = books.get('trips', line.tripId);
+    const {title, details} = splitLineDescription(line);
+    const amountText = format.money(getLineAmount(line));
     return (
       <ListRow
         key={index}
-        title={<Text variant="chip">{line.description}</Text>}
-        subtitle={
+        aria-label={trip && joinDetails(line.description, amountText)}
+        title={<Text variant="medium">{title}</Text>}
+        subtitle={joinDetails(
+          ...details,
           line.qty !== 1 &&
-          `${format.number(line.qty)} × ${format.money(line.unitPrice)}`
-        }
-        value={format.money(getLineAmount(line))}
+            `${format.number(line.qty)} × ${format.money(line.unitPrice)}`,
+        )}
+        value={amountText}
         hasChevron={Boolean(trip)}
         onPress={trip && (() => openRecord('trips', trip.id))}
       />

@@ -16,7 +16,6 @@ import {
   HeaderFigure,
   List,
   Notice,
-  RECORD_ICONS,
   Row,
   Screen,
   ScreenHeader,
@@ -49,7 +48,6 @@ const CustomerHeading = ({group, title, onInvoice}) => {
       <Button
         compact
         kind="outline"
-        icon={RECORD_ICONS.invoices}
         label={t('trips.actions.invoice')}
         onPress={onInvoice}
       />

@@ -66,6 +66,7 @@ export default {
   addTaxNumber: 'Add it',
   linesRequired: 'Tick a trip or add a line.',
   totalTooLarge: "The total with VAT can't be more than {{amount}}.",
+  backOnline: "You're back online. You can issue the invoice now.",
   draftKept:
     "Your draft is kept. Issue it again when you're online; it won't be billed twice.",
 
@@ -80,7 +81,7 @@ export default {
   void: 'Void invoice',
   voidTitle: 'Void {{number}}?',
   voidMessage:
-    "The customer is credited {{amount}} and its trips return to completed. Collections stay on the account. The number is not reused, and this can't be undone.",
+    "The customer is credited {{amount}}, and the trips can be invoiced again. Collections stay on the account. The number is not reused, and this can't be undone.",
   keep: 'Keep invoice',
   voided: 'Invoice voided',
   voidFailed: "Couldn't void the invoice",

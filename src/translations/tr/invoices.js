@@ -66,6 +66,7 @@ export default {
   addTaxNumber: 'Ekle',
   linesRequired: 'Bir sefer seçin ya da kalem ekleyin.',
   totalTooLarge: 'KDV dahil toplam en çok {{amount}} olabilir.',
+  backOnline: 'Bağlantı geldi. Faturayı şimdi kesebilirsiniz.',
   draftKept:
     'Taslağınız saklandı. Bağlantı gelince tekrar deneyin; fatura iki kez kesilmez.',
 

@@ -1,5 +1,6 @@
 import {MAX_AMOUNT} from '@yolkasa/books/limits';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -20,16 +21,29 @@ const isTripRefusal = error =>
   error?.status !== undefined &&
   Object.keys(error.fields ?? {}).some(path => path.startsWith('lines.'));
 
+/** Returns true once the phone has been offline with the network `error` and is online again. */
+function useHasReconnected(error, isOnline) {
+  const [offlineError, setOfflineError] = useState(null);
+  if (!isOnline && error !== offlineError) {
+    setOfflineError(error);
+  }
+  return isOnline && error?.code === 'network' && error === offlineError;
+}
+
 const IssueNotice = ({form}) => {
   const {t} = useTranslation();
   const {isOnline} = useSyncStatus();
   const error = form.formError;
+  const hasReconnected = useHasReconnected(error, isOnline);
 
   if (error?.fields?.lines?.code === 'required') {
     return <Notice tone="negative" message={t('invoices.linesRequired')} />;
   }
   if (isTripRefusal(error)) {
     return <Notice tone="negative" message={t('invoices.tripsChanged')} />;
+  }
+  if (hasReconnected) {
+    return <Notice message={t('invoices.backOnline')} />;
   }
   if (error ? error.code === 'network' : !isOnline) {
     return (
