@@ -3,11 +3,11 @@ import {StyleSheet} from 'react-native';
 import {Icon, Text, Touchable} from '~components';
 import {radii, sizes, spacing, useTheme} from '~theme';
 
-const ScreenLink = ({label, onPress}) => {
+const ScreenLink = ({label, style, onPress}) => {
   const {colors} = useTheme();
   return (
     <Touchable
-      style={[styles.link, {backgroundColor: colors.well}]}
+      style={[styles.link, {backgroundColor: colors.well}, style]}
       onPress={onPress}>
       <Text variant="chip">{label}</Text>
       <Icon icon={ChevronRight} color="text" />

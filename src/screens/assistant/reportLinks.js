@@ -32,7 +32,7 @@ const METRIC_LINKS = {
 
 /** Returns {labelKey, route}, where `route` holds the arguments of navigation.navigate. */
 export function getReportLink(payload) {
-  const {metric, customerId, driverId, vehicleId} = payload;
+  const {metric, customerId, driverId, vehicleId, from, to} = payload;
   if (customerId) {
     return {
       labelKey: 'statement',
@@ -43,7 +43,11 @@ export function getReportLink(payload) {
     return {labelKey: 'statement', route: getRecordRoute('drivers', driverId)};
   }
   if (vehicleId) {
-    return {labelKey: 'vehicle', route: getRecordRoute('vehicles', vehicleId)};
+    const range = from ? {from, to} : undefined;
+    return {
+      labelKey: 'vehicle',
+      route: ['VehicleDetail', {id: vehicleId, range}],
+    };
   }
   return METRIC_LINKS[metric] ?? getReportsLink(payload);
 }

@@ -21,3 +21,11 @@ test("a named driver's balance opens that driver's statement", () => {
 test('the balance of all drivers opens the driver list', () => {
   expect(getReportLink({metric: 'driverBalance'}).route).toEqual(['Drivers']);
 });
+
+test("a vehicle's figure opens that vehicle for the same period", () => {
+  const range = {from: '2026-12-01', to: '2026-12-31'};
+
+  expect(
+    getReportLink({metric: 'fuel', vehicleId: 'vehicle-id', ...range}).route,
+  ).toEqual(['VehicleDetail', {id: 'vehicle-id', range}]);
+});

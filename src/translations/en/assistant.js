@@ -34,7 +34,6 @@ export default {
     'Yolkasa needs the microphone to hear you. Allow it in the system settings, or type instead.',
   openSettings: 'Open settings',
   unknownAction: "I didn't catch an action; try again or use the form.",
-  forms: {trips: 'Trip form', collections: 'Collection form'},
   proposals: {trips: 'New trip', collections: 'New collection'},
   proposalReady: 'Your card is ready. Check it, then confirm.',
   confirm: 'Confirm',

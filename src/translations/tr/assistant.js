@@ -33,7 +33,6 @@ export default {
     'Sizi duyabilmek için mikrofon izni gerekiyor. Telefon ayarlarından izin verin ya da yazın.',
   openSettings: 'Ayarları aç',
   unknownAction: 'Bir işlem anlayamadım; yeniden deneyin ya da formu kullanın.',
-  forms: {trips: 'Sefer formu', collections: 'Tahsilat formu'},
   proposals: {trips: 'Yeni sefer', collections: 'Yeni tahsilat'},
   proposalReady: 'Kartınız hazır. Kontrol edip onaylayın.',
   confirm: 'Onayla',

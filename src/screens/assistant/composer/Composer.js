@@ -1,6 +1,6 @@
 // The pinned input: a text field with a send button, or the microphone with its recording state.
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {BottomBar, Row, Touchable} from '~components';
@@ -18,6 +18,7 @@ import useRecordGesture from './useRecordGesture';
 const Composer = ({request}) => {
   const {t} = useTranslation();
   const [text, updateText] = useDraftValue(TEXT_DRAFT_KEY, '');
+  const [hasSentText, setHasSentText] = useState(false);
   const permission = useMicrophonePermission();
   const recorder = useRecorder(request.sendCommand);
   const gesture = useRecordGesture(recorder);
@@ -34,6 +35,7 @@ const Composer = ({request}) => {
   function sendText() {
     if (hasText) {
       Keyboard.dismiss();
+      setHasSentText(true);
       request.sendCommand({text: text.trim()});
     }
   }
@@ -42,7 +44,7 @@ const Composer = ({request}) => {
     <BottomBar>
       <ComposerNotices
         permission={permission}
-        hasText={hasText}
+        hasTyped={hasText || hasSentText}
         hasRecorderFailed={recorder.hasFailed}
         requestError={request.error}
       />

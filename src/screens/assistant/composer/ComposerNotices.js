@@ -6,7 +6,7 @@ import useSyncStatus from '~hooks/useSyncStatus';
 
 const ComposerNotices = ({
   permission,
-  hasText,
+  hasTyped,
   hasRecorderFailed,
   requestError,
 }) => {
@@ -14,8 +14,8 @@ const ComposerNotices = ({
   const {isOnline} = useSyncStatus();
   // A command that failed offline already says so in the conversation.
   const showsOffline = !isOnline && requestError?.code !== 'network';
-  // Someone who is typing needs the space above the keyboard.
-  const showsDenied = permission.isDenied && !hasText;
+  // A user who types instead needs the space for the keyboard and the reply.
+  const showsDenied = permission.isDenied && !hasTyped;
 
   return (
     <>

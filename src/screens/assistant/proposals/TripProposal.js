@@ -6,6 +6,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {DetailRow, Divider, RecordField, RouteLabel, Row} from '~components';
 import useBooks from '~hooks/useBooks';
+import useDriverSuggestion from '~hooks/useDriverSuggestion';
 import RouteFields from '~screens/trips/form/RouteFields';
 import ProposalCard from './ProposalCard';
 import TripPrice from './TripPrice';
@@ -33,6 +34,7 @@ const TripProposal = ({turn}) => {
       costs: [],
     },
   });
+  const suggestDriver = useDriverSuggestion(form);
   const {origin, destination} = form.values;
   const referenceFields = Object.keys(REFERENCE_TYPES);
   const spokenFields = referenceFields.filter(name => payload[name]);
@@ -70,7 +72,10 @@ const TripProposal = ({turn}) => {
       {renderPicker('customerId')}
       {!(payload.vehicleId && payload.driverId) && (
         <Row align="flex-start">
-          {renderPicker('vehicleId', {fill: true})}
+          {renderPicker('vehicleId', {
+            fill: true,
+            onValueChange: payload.driverId ? undefined : suggestDriver,
+          })}
           {renderPicker('driverId', {fill: true})}
         </Row>
       )}
