@@ -65,6 +65,8 @@ const ReportDocumentScreen = ({route}) => {
   const {range, report, periods, selectedPeriod} = usePeriodReport({
     group,
     day,
+    // The recipient of one period's report must not see the figures of later periods.
+    lastChartDay: day,
     periodCount: MAX_PERIOD_COUNT,
   });
   const context = {t, format};

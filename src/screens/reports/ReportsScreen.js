@@ -17,6 +17,7 @@ import {
 import useFormat from '~hooks/useFormat';
 import useToday from '~hooks/useToday';
 import {DESTINATION_ICONS} from '~routes/destinations';
+import {FORM_ROUTES} from '~routes/recordRoutes';
 import {spacing} from '~theme';
 import BreakdownCards from './BreakdownCards';
 import ChartCard from './ChartCard';
@@ -45,6 +46,7 @@ const ReportsScreen = ({navigation, route}) => {
   const {range, report, periods, selectedPeriod} = usePeriodReport({
     group,
     day,
+    lastChartDay: today,
     periodCount: countFittingPeriods(chartWidth),
   });
   const {datePicker, openDatePicker} = useDatePicker({
@@ -98,6 +100,8 @@ const ReportsScreen = ({navigation, route}) => {
             tone="neutral"
             title={t('reports.emptyTitle')}
             message={t('reports.emptyMessage')}
+            actionLabel={t('reports.noEntries.income.action')}
+            onAction={() => navigation.navigate(FORM_ROUTES.trips)}
           />
         ) : (
           <>

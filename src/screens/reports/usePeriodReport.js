@@ -3,18 +3,16 @@ import {getPeriodReport} from '@yolkasa/books/figures/periodReport';
 import {listChartPeriods} from '@yolkasa/books/figures/reportChart';
 import {useMemo} from 'react';
 import useBooks from '~hooks/useBooks';
-import useToday from '~hooks/useToday';
 
-/** Returns {range, report, periods, selectedPeriod} for the period containing `day`, which is today or earlier. */
-const usePeriodReport = ({group, day, periodCount}) => {
+/** Returns {range, report, periods, selectedPeriod} for the period containing `day`, which is not after `lastChartDay`. */
+const usePeriodReport = ({group, day, lastChartDay, periodCount}) => {
   const books = useBooks();
-  const today = useToday();
   return useMemo(() => {
     const range = getPeriod(group, day);
     const periods = listChartPeriods(books, {
       group,
       day,
-      today,
+      today: lastChartDay,
       count: periodCount,
     });
     return {
@@ -23,7 +21,7 @@ const usePeriodReport = ({group, day, periodCount}) => {
       periods,
       selectedPeriod: periods.find(({from}) => from === range.from),
     };
-  }, [books, today, group, day, periodCount]);
+  }, [books, group, day, lastChartDay, periodCount]);
 };
 
 export default usePeriodReport;
