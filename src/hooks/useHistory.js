@@ -20,5 +20,17 @@ function useChangeLog(path) {
 
 export const useRecentChanges = () => useChangeLog('/history');
 
-export const useRecordHistory = (type, id) =>
-  useChangeLog(`/${type}/${id}/history`);
+/** `isUnsent` means that only this phone has the record. The outbox tells that without a connection. */
+export function useRecordHistory(type, id) {
+  const list = useChangeLog(`/${type}/${id}/history`);
+  const isCreationQueued = useReplicaSelector(state =>
+    state.outbox.some(
+      ({change, status}) =>
+        status === 'pending' && change.action === 'create' && change.id === id,
+    ),
+  );
+  return {
+    ...list,
+    isUnsent: isCreationQueued || list.error?.code === 'notFound',
+  };
+}

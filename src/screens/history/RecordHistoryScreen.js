@@ -29,7 +29,7 @@ const RecordHistoryScreen = ({route}) => {
           record && describeRecord(type, record, {books, t, format}).title,
         )}
       />
-      {changes.error?.code === 'notFound' ? (
+      {changes.isUnsent ? (
         <EmptyView
           icon={CloudUpload}
           title={t('history.unsentTitle')}
