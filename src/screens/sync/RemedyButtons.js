@@ -41,7 +41,7 @@ function listRemedyActions({entry, remedy, rejections, t}) {
 }
 
 // Sending again is the remedy itself, or cannot succeed because the record is deleted.
-const KINDS_WITHOUT_RETRY = ['resend', 'chooseVersion', 'createCopy'];
+const KINDS_WITHOUT_RETRY = ['resend', 'createCopy'];
 
 const RemedyButtons = ({entry, remedy, hasDependents}) => {
   const {t} = useTranslation();
@@ -50,6 +50,8 @@ const RemedyButtons = ({entry, remedy, hasDependents}) => {
     t(entry.lostVersion ? 'sync.discardLostMessage' : 'sync.discardMessage'),
     ...(hasDependents ? [t('sync.discardDependentsMessage')] : []),
   ].join(' ');
+  // Discarding a conflict would also drop its non-conflicting fields, which the card does not show.
+  const isConflict = remedy?.kind === 'chooseVersion';
 
   return (
     <Column gap="sm">
@@ -64,24 +66,26 @@ const RemedyButtons = ({entry, remedy, hasDependents}) => {
           />
         ),
       )}
-      <Row>
-        {!KINDS_WITHOUT_RETRY.includes(remedy?.kind) && (
+      {!isConflict && (
+        <Row>
+          {!KINDS_WITHOUT_RETRY.includes(remedy?.kind) && (
+            <Button
+              compact
+              flex={1}
+              kind="secondary"
+              label={t('sync.retry')}
+              onPress={() => rejections.retryEntry(entry)}
+            />
+          )}
           <Button
             compact
             flex={1}
             kind="secondary"
-            label={t('sync.retry')}
-            onPress={() => rejections.retryEntry(entry)}
+            label={t('sync.discard')}
+            onPress={() => rejections.discardEntry(entry, discardMessage)}
           />
-        )}
-        <Button
-          compact
-          flex={1}
-          kind="secondary"
-          label={t('sync.discard')}
-          onPress={() => rejections.discardEntry(entry, discardMessage)}
-        />
-      </Row>
+        </Row>
+      )}
     </Column>
   );
 };
