@@ -23,6 +23,7 @@ const CreateBusinessScreen = ({navigation}) => {
     <AuthLayout
       form={form}
       title={t('auth.businessTitle')}
+      message={t('auth.businessMessage')}
       submitLabel={t('auth.createBusiness')}
       footer={
         <Column>

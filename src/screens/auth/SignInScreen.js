@@ -27,7 +27,9 @@ const SignInScreen = ({navigation}) => {
         <AuthLink
           prompt={t('auth.newUserPrompt')}
           label={t('auth.createAccount')}
-          onPress={() => navigation.navigate('SignUp')}
+          onPress={() =>
+            navigation.navigate('SignUp', {email: form.values.email})
+          }
         />
       }>
       {hasExpired && <Notice message={t('errors.unauthorized')} />}

@@ -6,12 +6,12 @@ import AuthLayout, {AuthLink} from './AuthLayout';
 import EmailField from './EmailField';
 import NewPasswordField from './NewPasswordField';
 
-const SignUpScreen = ({navigation}) => {
+const SignUpScreen = ({navigation, route}) => {
   const {t, i18n} = useTranslation();
   const {signUp} = useSession();
   const form = useForm({
     schema: signUpSchema,
-    initialValues: {email: '', password: ''},
+    initialValues: {email: route.params?.email ?? '', password: ''},
     onSubmit: credentials => signUp({...credentials, language: i18n.language}),
   });
 

@@ -3,7 +3,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import {useTranslation} from 'react-i18next';
-import {IconButton, ListRow, Pill} from '~components';
+import {IconButton, ListRow, Text} from '~components';
 import useFeedback from '~hooks/useFeedback';
 import useFormat from '~hooks/useFormat';
 import {useMemberActions} from '~hooks/useMembers';
@@ -47,18 +47,19 @@ const MemberRow = ({member}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const roleName = t(`members.roles.${member.role}`);
+  // ListRow would truncate a string title after two lines.
+  const title = <Text variant="chip">{member.email}</Text>;
   return member.role === 'owner' ? (
     <ListRow
       icon={Crown}
       tone="warning"
-      title={member.email}
-      subtitle={roleName}
-      trailing={<Pill label={t('members.you')} />}
+      title={title}
+      subtitle={joinDetails(roleName, t('members.you'))}
     />
   ) : (
     <ListRow
       icon={UserRound}
-      title={member.email}
+      title={title}
       subtitle={joinDetails(
         roleName,
         t('members.joinedOn', {date: format.day(toDay(member.joinedAt))}),

@@ -22,10 +22,12 @@ import MemberRow from './MemberRow';
 const MemberLists = ({members, invites}) => {
   const {t} = useTranslation();
   const isOwnerAlone = members.length === 1 && invites.length === 0;
+  const owners = members.filter(({role}) => role === 'owner');
+  const staff = members.filter(({role}) => role !== 'owner').reverse();
   return (
     <>
       <RowGroup>
-        {[...members].reverse().map(member => (
+        {[...owners, ...staff].map(member => (
           <MemberRow key={member.uid} member={member} />
         ))}
       </RowGroup>

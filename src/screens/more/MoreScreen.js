@@ -35,6 +35,9 @@ const MoreScreen = ({navigation}) => {
                 hasChevron
                 icon={DESTINATION_ICONS[route]}
                 title={t(`navigation.${route}`)}
+                subtitle={t(`home.destinationHints.${route}`)}
+                aria-label={t(`navigation.${route}`)}
+                accessibilityHint={t(`home.destinationHints.${route}`)}
                 onPress={() => navigation.navigate(route)}
               />
             ))}

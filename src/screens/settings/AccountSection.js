@@ -33,12 +33,25 @@ const AccountSection = () => {
     }
   }
 
+  async function offerBusinessDeletion() {
+    const isAccepted = await showDialog({
+      title: t('settings.deleteAccount.ownerTitle'),
+      message: t('settings.deleteAccount.ownerMessage'),
+      actions: [
+        {
+          label: t('settings.deleteAccount.ownerAction'),
+          value: true,
+        },
+      ],
+    });
+    if (isAccepted) {
+      navigation.navigate('DeleteBusiness');
+    }
+  }
+
   const openAccountDeletion = () =>
     ownsBusiness
-      ? showDialog({
-          title: t('settings.deleteAccount.ownerTitle'),
-          message: t('settings.deleteAccount.ownerMessage'),
-        })
+      ? offerBusinessDeletion()
       : navigation.navigate('DeleteAccount');
 
   return (

@@ -9,6 +9,7 @@ export default {
   existingUserPrompt: 'Already have an account?',
   createAccount: 'Create an account',
   businessTitle: 'Set up your business',
+  businessMessage: "This account isn't a member of any business.",
   businessName: 'Business name',
   createBusiness: 'Create business',
   forgotPassword: 'Forgot your password?',

@@ -1,6 +1,6 @@
 export default {
   roles: {owner: 'Owner', staff: 'Staff'},
-  you: 'You',
+  you: 'you',
   joinedOn: 'joined {{date}}',
   emptyTitle: 'Share the work with your office',
   emptyMessage:

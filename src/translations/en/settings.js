@@ -56,6 +56,7 @@ export default {
     submit: 'Delete account for good',
     done: 'Account deleted',
     ownerTitle: 'Delete the business first',
+    ownerAction: 'See what will be deleted',
     ownerMessage:
       "A business can't be left without its owner. Once you have deleted it, you can delete your account on the next screen.",
   },

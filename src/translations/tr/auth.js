@@ -9,6 +9,7 @@ export default {
   existingUserPrompt: 'Hesabınız var mı?',
   createAccount: 'Hesap oluştur',
   businessTitle: 'İşletmenizi kurun',
+  businessMessage: 'Bu hesap hiçbir işletmeye üye değil.',
   businessName: 'İşletme adı',
   createBusiness: 'İşletmeyi oluştur',
   forgotPassword: 'Şifrenizi mi unuttunuz?',

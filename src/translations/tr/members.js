@@ -1,6 +1,6 @@
 export default {
   roles: {owner: 'İşletme sahibi', staff: 'Personel'},
-  you: 'Siz',
+  you: 'siz',
   joinedOn: 'katılım {{date}}',
   emptyTitle: 'İşi ofisle paylaşın',
   emptyMessage:

@@ -55,6 +55,7 @@ export default {
     submit: 'Hesabı kalıcı olarak sil',
     done: 'Hesap silindi',
     ownerTitle: 'Önce işletmeyi silin',
+    ownerAction: 'Silinecekleri göster',
     ownerMessage:
       'İşletme sahipsiz kalamaz. İşletmeyi sildikten sonra açılan ekrandan hesabınızı silebilirsiniz.',
   },
