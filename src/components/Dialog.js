@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {radii, spacing} from '~theme';
 import Button from './Button';
 import {Card} from './Card';
@@ -8,16 +8,16 @@ import Text from './Text';
 
 const Dialog = ({title, message, actions = [], dismissLabel, onClose}) => {
   const {t} = useTranslation();
-  const dismiss = () => onClose(undefined);
+  const dismissDialog = () => onClose(undefined);
   return (
-    <Overlay label={title} onClose={dismiss} style={styles.overlay}>
+    <Overlay label={title} onClose={dismissDialog} style={styles.overlay}>
       <Card gap="sm" style={styles.dialog}>
         <Text variant="subtitle" role="heading" aria-level={2}>
           {title}
         </Text>
-        <Text color="muted" style={styles.message}>
-          {message}
-        </Text>
+        <ScrollView tabIndex={0} style={styles.message}>
+          <Text color="muted">{message}</Text>
+        </ScrollView>
         {actions.map(({label, value, kind}) => (
           <Button
             key={label}
@@ -32,7 +32,7 @@ const Dialog = ({title, message, actions = [], dismissLabel, onClose}) => {
             t(actions.length > 0 ? 'common.cancel' : 'common.ok')
           }
           kind="secondary"
-          onPress={dismiss}
+          onPress={dismissDialog}
         />
       </Card>
     </Overlay>
@@ -41,8 +41,13 @@ const Dialog = ({title, message, actions = [], dismissLabel, onClose}) => {
 
 const styles = StyleSheet.create({
   overlay: {justifyContent: 'center'},
-  dialog: {margin: spacing.xl, padding: spacing.xl, borderRadius: radii.sheet},
-  message: {marginBottom: spacing.sm},
+  dialog: {
+    maxHeight: '85%',
+    margin: spacing.xl,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+  },
+  message: {flexGrow: 0, marginBottom: spacing.sm},
 });
 
 export default Dialog;

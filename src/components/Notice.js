@@ -13,7 +13,7 @@ const MIN_CONTENT_WIDTH = 164;
 /** An inline message with an optional action. */
 const Notice = ({message, tone = 'info', icon, actionLabel, onAction}) => {
   const {colors} = useTheme();
-  const isProblem = tone === 'negative' || tone === 'warning';
+  const isAlertTone = tone === 'negative' || tone === 'warning';
   return (
     <Row
       wrap
@@ -21,7 +21,10 @@ const Notice = ({message, tone = 'info', icon, actionLabel, onAction}) => {
       role={tone === 'negative' ? 'alert' : undefined}
       style={[styles.notice, {backgroundColor: colors[`${tone}Surface`]}]}>
       <Row style={styles.content}>
-        <Icon icon={icon ?? (isProblem ? TriangleAlert : Info)} color={tone} />
+        <Icon
+          icon={icon ?? (isAlertTone ? TriangleAlert : Info)}
+          color={tone}
+        />
         <Text variant="label" color={tone} style={styles.message}>
           {message}
         </Text>

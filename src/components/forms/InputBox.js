@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {MAX_FONT_SCALE, sizes, spacing, typography, useTheme} from '~theme';
 import useBoxStyle from './useBoxStyle';
@@ -15,6 +16,7 @@ const InputBox = ({
   onBlur,
   ...props
 }) => {
+  const {t} = useTranslation();
   const {colors, scheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useBoxStyle({hasError, isFocused, disabled});
@@ -35,6 +37,8 @@ const InputBox = ({
       <TextInput
         ref={disabled ? undefined : inputRef}
         readOnly={disabled}
+        // iOS labels the button above a number pad in English otherwise.
+        inputAccessoryViewButtonLabel={t('common.next')}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}

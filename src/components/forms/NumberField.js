@@ -66,7 +66,7 @@ const NumberInput = ({
       value={text}
       error={parseError ? format.fieldError(parseError) : error}
       inputMode={inputMode}
-      selectTextOnFocus
+      selectTextOnFocus={text !== ''}
       trailing={
         unit && (
           <Text variant="chip" color="muted">

@@ -19,7 +19,12 @@ const CustomerFormScreen = () => {
         <PhoneField />
       </Card>
       <Card title={t('parties.invoiceDetails')}>
-        <TaxNumberField name="taxNo" />
+        <TaxNumberField
+          name="taxNo"
+          inputMode="text"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
         <TextField
           name="taxOffice"
           label={t('fields.taxOffice')}

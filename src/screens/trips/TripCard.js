@@ -25,7 +25,7 @@ import {getProfitColor} from './ProfitSummary';
 import TripStatusPill from './TripStatusPill';
 import useTripActions from './useTripActions';
 
-const Fact = ({icon, text}) => (
+const IconCaption = ({icon, text}) => (
   <Row gap="xs" style={styles.fact}>
     <Icon icon={icon} size={14} />
     <Text variant="caption" color="muted" numberOfLines={1}>
@@ -62,9 +62,9 @@ const TripCard = ({books, trip}) => {
           )}
         </Text>
         <Row wrap gap="md">
-          <Fact icon={RECORD_ICONS.vehicles} text={vehicle?.plate} />
-          <Fact icon={RECORD_ICONS.drivers} text={driver?.name} />
-          <Fact icon={Calendar} text={format.day(trip.date)} />
+          <IconCaption icon={RECORD_ICONS.vehicles} text={vehicle?.plate} />
+          <IconCaption icon={RECORD_ICONS.drivers} text={driver?.name} />
+          <IconCaption icon={Calendar} text={format.day(trip.date)} />
         </Row>
       </Touchable>
       <Divider />

@@ -35,6 +35,7 @@ export default {
   language: 'Language',
   loading: 'Loading',
   loss: 'Loss',
+  next: 'Next',
   noMatches: 'Nothing found',
   noMatchesHint: 'Try other words, or widen the filter.',
   none: 'None',

@@ -35,6 +35,7 @@ export default {
   language: 'Dil',
   loading: 'Yükleniyor',
   loss: 'Zarar',
+  next: 'İleri',
   noMatches: 'Sonuç bulunamadı',
   noMatchesHint: 'Başka bir kelime deneyin ya da filtreyi genişletin.',
   none: 'Yok',
