@@ -27,6 +27,7 @@ import {
   renderApp,
   today,
 } from './renderApp.js';
+import {fillField, runAndSettle} from './userActions.js';
 
 const WAIT_OPTIONS = {timeout: 20_000};
 const lastMonth = getPeriod('month', today, -1);
@@ -42,23 +43,15 @@ async function send({headers, ...request}) {
 const findText = text => screen.findByText(text, {}, WAIT_OPTIONS);
 const findLabel = label => screen.findByLabelText(label, {}, WAIT_OPTIONS);
 const openRoute = (name, params) =>
-  act(async () => navigation.navigate(name, params));
+  runAndSettle(() => navigation.navigate(name, params));
 
 async function pressElement(elementPromise) {
   const element = await elementPromise;
-  // fireEvent returns the handler's promise, which stays pending while a dialog is open.
-  await act(async () => {
-    fireEvent.press(element);
-  });
-}
-
-async function typeText(label, text) {
-  const input = await findLabel(label);
-  await act(async () => fireEvent.changeText(input, text));
+  await runAndSettle(() => fireEvent.press(element));
 }
 
 async function sendCommand(text) {
-  await typeText('Message to the assistant', text);
+  await fillField('Message to the assistant', text);
   await pressElement(findLabel('Send'));
 }
 
@@ -67,7 +60,7 @@ describe('signed out', () => {
 
   test('sign-up starts with the e-mail typed on sign-in', async () => {
     await renderApp(null, 'SignIn');
-    await typeText('E-mail', 'kemal@test.example');
+    await fillField('E-mail', 'kemal@test.example');
 
     await pressElement(findLabel('Create an account'));
 
@@ -174,7 +167,7 @@ describe('as an owner whose microphone is denied', () => {
     const {id} = firm.customer;
     await openRoute('CustomerForm', {id});
     await setConnected(false);
-    await typeText('Phone', '0532 111 11 11');
+    await fillField('Phone', '0532 111 11 11');
     await pressElement(findText('Save customer'));
     await findText('Customer saved');
     await owner.patch(`/customers/${id}`, {phone: '0532 222 22 22'});
