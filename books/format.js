@@ -44,3 +44,5 @@ export function formatNumber(
     (decimals && SEPARATORS[language].decimal + decimals)
   );
 }
+
+export const formatWithholding = numerator => `${numerator}/10`;

@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     maxWidth: '92%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.card,
     boxShadow: shadows.floating,
   },

@@ -14,10 +14,8 @@ export {
   DocumentText,
 } from './documents/DocumentPage';
 export {default as DocumentScreen} from './documents/DocumentScreen';
-export {
-  default as DocumentTable,
-  paginateRows,
-} from './documents/DocumentTable';
+export {default as DocumentTable} from './documents/DocumentTable';
+export {paginateRows} from './documents/paginateRows';
 export {EmptyView, NoMatchesView} from './EmptyView';
 export {CheckField, ChoiceField} from './forms/ChoiceField';
 export {DateField, DateInput, useDatePicker} from './forms/DateField';

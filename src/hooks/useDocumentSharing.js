@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import useDevice from './useDevice';
 import useFeedback from './useFeedback';
 
+const MAX_FILE_NAME_LENGTH = 120;
+
 const waitForNextFrame = () => new Promise(requestAnimationFrame);
 
 const useDocumentSharing = ({name, pageCount}) => {
@@ -22,7 +24,7 @@ const useDocumentSharing = ({name, pageCount}) => {
     await waitForNextFrame();
     const baseName = foldText(name)
       .replace(/[^a-z0-9]+/g, '-')
-      .slice(0, 60);
+      .slice(0, MAX_FILE_NAME_LENGTH);
     return {
       dataUri: await sharing.captureView(pageRef.current),
       fileName: pageCount > 1 ? `${baseName}-${index + 1}` : baseName,

@@ -9,7 +9,7 @@ const useOnlineAction = ({action, successMessage, failureTitle}) => {
   const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
 
-  async function run() {
+  async function runAction() {
     if (isRunningRef.current) {
       return;
     }
@@ -25,7 +25,7 @@ const useOnlineAction = ({action, successMessage, failureTitle}) => {
     setIsRunning(false);
   }
 
-  return {run, isRunning};
+  return {runAction, isRunning};
 };
 
 export default useOnlineAction;

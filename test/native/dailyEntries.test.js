@@ -7,11 +7,11 @@ import {createSampleFirm} from '../support/sampleRecords.js';
 import {PASSWORD, signUpOwner} from '../support/testClient.js';
 import {waitUntil} from '../support/waitUntil.js';
 import {
-  api,
   createSession,
   getRouteScreen,
   renderApp,
   today,
+  sendRequest,
 } from './renderApp.js';
 import {
   fillField,
@@ -33,11 +33,6 @@ const openRoute = (name, params) =>
   runAndSettle(() => navigation.navigate(name, params));
 const closeRoutes = () =>
   runAndSettle(() => navigation.getState().index > 0 && navigation.popToTop());
-
-async function sendRequest({headers, ...request}) {
-  const token = headers.authorization?.replace('Bearer ', '');
-  return {status: 200, body: (await api.request({...request, token})).data};
-}
 
 beforeAll(async () => {
   owner = await signUpOwner(sendRequest);

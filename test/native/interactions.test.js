@@ -26,6 +26,7 @@ import {
   getRouteScreen,
   renderApp,
   today,
+  sendRequest,
 } from './renderApp.js';
 import {fillField, runAndSettle} from './userActions.js';
 
@@ -33,12 +34,6 @@ const WAIT_OPTIONS = {timeout: 20_000};
 const lastMonth = getPeriod('month', today, -1);
 
 let navigation;
-
-async function send({headers, ...request}) {
-  const token = headers.authorization?.replace('Bearer ', '');
-  const {data} = await api.request({...request, token});
-  return {body: data};
-}
 
 const findText = text => screen.findByText(text, {}, WAIT_OPTIONS);
 const findLabel = label => screen.findByLabelText(label, {}, WAIT_OPTIONS);
@@ -91,7 +86,7 @@ describe('as an owner whose microphone is denied', () => {
   }
 
   beforeAll(async () => {
-    owner = await signUpOwner(send);
+    owner = await signUpOwner(sendRequest);
     firm = await createSampleFirm(owner, today);
     await firm.createCompletedTrip();
     // With two of each, no picker is filled in advance.

@@ -61,3 +61,9 @@ export function listBareStrings() {
   };
   return collectStrings(screen.toJSON());
 }
+
+/** A `send` for the test client, over the same API as the app. It throws on failure. */
+export async function sendRequest({headers, ...request}) {
+  const token = headers.authorization?.replace('Bearer ', '');
+  return {status: 200, body: (await api.request({...request, token})).data};
+}

@@ -24,19 +24,14 @@ import {
   renderApp,
 } from './renderApp.js';
 import {fetchLatestId, fetchRouteParams} from './routeParams.js';
+import {runAndSettle} from './userActions.js';
 
 // Lets a screen's requests to the fake and its lists' first layout finish.
-const SETTLE_TIME_MS = 50;
 
 const consoleError = jest.spyOn(console, 'error');
 let ownerSession;
 let routeParams;
 let navigation;
-
-async function runAndSettle(action) {
-  await act(async () => action());
-  await act(() => new Promise(resolve => setTimeout(resolve, SETTLE_TIME_MS)));
-}
 
 function expectRouteShown(name) {
   const routeScreen = getRouteScreen(name);

@@ -12,6 +12,7 @@ const SelectBox = ({
   label,
   text,
   placeholder,
+  placeholderColor = 'muted',
   icon = ChevronDown,
   hasError,
   disabled,
@@ -35,7 +36,7 @@ const SelectBox = ({
       onPress={openPicker}>
       <Text
         variant="input"
-        color={text ? 'text' : 'muted'}
+        color={text ? 'text' : placeholderColor}
         numberOfLines={2}
         style={styles.text}>
         {displayText}

@@ -12,6 +12,7 @@ export const SelectInput = ({
   options,
   text,
   placeholder,
+  placeholderColor,
   error,
   hint,
   fill,
@@ -42,6 +43,7 @@ export const SelectInput = ({
         label={label}
         text={selectedText}
         placeholder={placeholder}
+        placeholderColor={placeholderColor}
         hasError={Boolean(error)}
         disabled={disabled}
         onPress={() => setIsOpen(true)}

@@ -7,7 +7,8 @@ import useFormat from '~hooks/useFormat';
 import useToday from '~hooks/useToday';
 import {DocumentPage, DocumentParty} from '../documents/DocumentPage';
 import DocumentScreen from '../documents/DocumentScreen';
-import DocumentTable, {paginateRows} from '../documents/DocumentTable';
+import DocumentTable from '../documents/DocumentTable';
+import {paginateRows} from '../documents/paginateRows';
 import {Row} from '../Stack';
 
 const LINES_PER_PAGE = 26;

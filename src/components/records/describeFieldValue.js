@@ -1,4 +1,5 @@
 // Display text for the fields of any record type.
+import {formatWithholding} from '@yolkasa/books/format';
 import {toDay} from '@yolkasa/books/days';
 import {getRecordName} from '@yolkasa/books/figures/directory';
 import {PARTY_RECORD_TYPES} from '@yolkasa/books/records/parties';
@@ -90,7 +91,7 @@ const DESCRIBERS = {
   litres: (litres, {format}) => format.litres(litres),
   tonnage: (tonnage, {format}) => format.tonnage(tonnage),
   termDays: (count, {t}) => t('sync.values.dayCount', {count}),
-  withholdingNum: numerator => `${numerator}/10`,
+  withholdingNum: formatWithholding,
 
   category: createChoiceDescriber('categories'),
   chequeStatus: createChoiceDescriber('cheques.statuses'),

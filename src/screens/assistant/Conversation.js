@@ -7,15 +7,15 @@ import useReplyAnnouncement from './useReplyAnnouncement';
 
 const Conversation = ({turns, request}) => {
   const scrollRef = useRef(null);
-  const revealedKeyRef = useRef(null);
+  const scrolledKeyRef = useRef(null);
   const latestTurn = turns.at(-1);
   useReplyAnnouncement(latestTurn, request.error);
 
   // Only a new message scrolls. A card that grows while it is being filled in does not.
-  function revealNewMessage() {
+  function scrollToNewMessage() {
     const key = [latestTurn?.id, request.isPending, request.error?.code].join();
-    if (revealedKeyRef.current !== key) {
-      revealedKeyRef.current = key;
+    if (scrolledKeyRef.current !== key) {
+      scrolledKeyRef.current = key;
       scrollRef.current.scrollToEnd({animated: false});
     }
   }
@@ -25,7 +25,7 @@ const Conversation = ({turns, request}) => {
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onContentSizeChange={revealNewMessage}>
+      onContentSizeChange={scrollToNewMessage}>
       {turns.map(turn => (
         <Turn key={turn.id} turn={turn} />
       ))}

@@ -48,7 +48,7 @@ const ResetPasswordScreen = ({navigation, route}) => {
           <AuthLink
             prompt={t('auth.noCodePrompt')}
             label={t('auth.resendCode')}
-            onPress={resend.run}
+            onPress={resend.runAction}
           />
           <AuthLink
             prompt={t('auth.wrongEmailPrompt')}

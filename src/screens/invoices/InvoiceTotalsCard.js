@@ -1,7 +1,7 @@
+import {formatWithholding} from '@yolkasa/books/format';
 import {useTranslation} from 'react-i18next';
 import {Card, DetailRow} from '~components';
 import useFormat from '~hooks/useFormat';
-import {formatWithholding} from './formatWithholding';
 
 /** `invoice` needs only the rates and the totals, so a draft can use it. `children` follow the rows. */
 const InvoiceTotalsCard = ({invoice, children}) => {

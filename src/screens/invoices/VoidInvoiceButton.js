@@ -1,19 +1,23 @@
 import Ban from 'lucide-react-native/icons/ban';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Text} from '~components';
 import useFeedback from '~hooks/useFeedback';
 import useFormat from '~hooks/useFormat';
 import useInvoiceChanges from '~hooks/useInvoiceChanges';
+import useOnlineAction from '~hooks/useOnlineAction';
 import useSession from '~hooks/useSession';
 
 const VoidInvoiceButton = ({invoice}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const {hasPermission} = useSession();
-  const {showToast, showDialog} = useFeedback();
+  const {showDialog} = useFeedback();
   const {voidInvoice} = useInvoiceChanges();
-  const [isVoiding, setIsVoiding] = useState(false);
+  const {runAction, isRunning: isVoiding} = useOnlineAction({
+    action: () => voidInvoice(invoice.id),
+    successMessage: t('invoices.voided'),
+    failureTitle: t('invoices.voidFailed'),
+  });
 
   async function confirmAndVoid() {
     const isConfirmed = await showDialog({
@@ -24,20 +28,8 @@ const VoidInvoiceButton = ({invoice}) => {
       dismissLabel: t('invoices.keep'),
       actions: [{label: t('invoices.void'), value: true, kind: 'danger'}],
     });
-    if (!isConfirmed) {
-      return;
-    }
-    setIsVoiding(true);
-    try {
-      await voidInvoice(invoice.id);
-      showToast(t('invoices.voided'));
-    } catch (error) {
-      showDialog({
-        title: t('invoices.voidFailed'),
-        message: format.error(error),
-      });
-    } finally {
-      setIsVoiding(false);
+    if (isConfirmed) {
+      await runAction();
     }
   }
 

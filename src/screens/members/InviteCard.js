@@ -46,7 +46,7 @@ const InviteCard = ({invite}) => {
           kind="secondary"
           label={t('members.resend')}
           isLoading={resend.isRunning}
-          onPress={resend.run}
+          onPress={resend.runAction}
         />
         <Button
           compact
@@ -54,7 +54,7 @@ const InviteCard = ({invite}) => {
           kind="danger"
           label={t('members.withdraw')}
           isLoading={withdrawal.isRunning}
-          onPress={withdrawal.run}
+          onPress={withdrawal.runAction}
         />
       </Row>
     </Card>

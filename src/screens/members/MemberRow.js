@@ -27,7 +27,7 @@ const RemoveButton = ({member: {uid, email}}) => {
       actions: [{label: t('members.remove'), value: true, kind: 'danger'}],
     });
     if (isConfirmed) {
-      await removal.run();
+      await removal.runAction();
     }
   }
 

@@ -21,7 +21,7 @@ import MemberRow from './MemberRow';
 
 const MemberLists = ({members, invites}) => {
   const {t} = useTranslation();
-  const isOwnerAlone = members.length === 1 && invites.length === 0;
+  const hasOnlyOwner = members.length === 1 && invites.length === 0;
   const owners = members.filter(({role}) => role === 'owner');
   const staff = members.filter(({role}) => role !== 'owner').reverse();
   return (
@@ -35,7 +35,7 @@ const MemberLists = ({members, invites}) => {
       {invites.map(invite => (
         <InviteCard key={invite.id} invite={invite} />
       ))}
-      {isOwnerAlone && (
+      {hasOnlyOwner && (
         <EmptyView
           icon={UserRoundPlus}
           title={t('members.emptyTitle')}

@@ -11,7 +11,7 @@ const useRecordGesture = recorder => {
   const mode = recorder.progress ? recordingMode : 'idle';
   const isHandsFree = mode === 'handsFree';
 
-  function hasSlidAway({pageX, pageY}) {
+  function exceedsCancelDistance({pageX, pageY}) {
     const start = touchStartRef.current;
     return (
       Math.hypot(pageX - start.pageX, pageY - start.pageY) > CANCEL_DISTANCE
@@ -40,7 +40,9 @@ const useRecordGesture = recorder => {
 
     onResponderMove({nativeEvent}) {
       if (!isHandsFree) {
-        setRecordingMode(hasSlidAway(nativeEvent) ? 'cancelling' : 'holding');
+        setRecordingMode(
+          exceedsCancelDistance(nativeEvent) ? 'cancelling' : 'holding',
+        );
       }
     },
 
@@ -49,7 +51,7 @@ const useRecordGesture = recorder => {
         nativeEvent.timestamp - touchStartRef.current.timestamp;
       if (isHandsFree) {
         recorder.finishRecording();
-      } else if (hasSlidAway(nativeEvent)) {
+      } else if (exceedsCancelDistance(nativeEvent)) {
         recorder.cancelRecording();
       } else if (durationMs <= MAX_TAP_DURATION_MS) {
         setRecordingMode('handsFree');

@@ -52,6 +52,7 @@ const CollectionProposal = ({turn}) => {
         />
       ) : (
         <RecordField
+          placeholderColor="warning"
           name="partyId"
           type="customers"
           label={t('fields.customerId')}

@@ -42,6 +42,7 @@ const TripProposal = ({turn}) => {
   const renderPicker = (name, props) =>
     !payload[name] && (
       <RecordField
+        placeholderColor="warning"
         name={name}
         type={REFERENCE_TYPES[name]}
         label={t(`fields.${name}`)}

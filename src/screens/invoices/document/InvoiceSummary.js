@@ -1,4 +1,5 @@
 // The end of the shared invoice: the totals in the statutory order, the payable in words, and the IBAN.
+import {formatWithholding} from '@yolkasa/books/format';
 import {spellAmount} from '@yolkasa/books/amountInWords';
 import {getTotalWithVat} from '@yolkasa/books/figures/invoiceTotals';
 import {formatIban} from '@yolkasa/books/input/iban';
@@ -7,7 +8,6 @@ import {StyleSheet} from 'react-native';
 import {Column, DocumentText, Row} from '~components';
 import useFormat from '~hooks/useFormat';
 import {radii, spacing, useTheme} from '~theme';
-import {formatWithholding} from '../formatWithholding';
 
 const TotalRow = ({label, amount, isPayable}) => {
   const {colors} = useTheme();

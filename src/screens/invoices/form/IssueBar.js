@@ -17,7 +17,7 @@ import useFormat from '~hooks/useFormat';
 import useSyncStatus from '~hooks/useSyncStatus';
 
 // The form has validated the lines, so the server refuses one only when its trip has changed.
-const isTripRefusal = error =>
+const isTripRejection = error =>
   error?.status !== undefined &&
   Object.keys(error.fields ?? {}).some(path => path.startsWith('lines.'));
 
@@ -39,7 +39,7 @@ const IssueNotice = ({form}) => {
   if (error?.fields?.lines?.code === 'required') {
     return <Notice tone="negative" message={t('invoices.linesRequired')} />;
   }
-  if (isTripRefusal(error)) {
+  if (isTripRejection(error)) {
     return <Notice tone="negative" message={t('invoices.tripsChanged')} />;
   }
   if (hasReconnected) {

@@ -1,3 +1,4 @@
+import {formatWithholding} from '@yolkasa/books/format';
 import {VAT_RATES} from '@yolkasa/books/records/business';
 import {useTranslation} from 'react-i18next';
 import {
@@ -9,7 +10,6 @@ import {
   SelectField,
 } from '~components';
 import useFormat from '~hooks/useFormat';
-import {formatWithholding} from '../formatWithholding';
 
 const WITHHOLDING_OPTIONS = Array.from({length: 11}, (_, value) => ({
   value,

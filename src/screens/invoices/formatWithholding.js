@@ -1,1 +1,0 @@
-export const formatWithholding = numerator => `${numerator}/10`;
