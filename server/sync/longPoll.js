@@ -8,8 +8,8 @@ import {readChanges} from './changeFeed.js';
 import {assertKeysKnown} from './restoreDetection.js';
 
 // Once a long poll has delivered changes, the business's next long polls pause for the rest of this time. A burst of
-// writes then costs each phone two replies a second, and not one reply for each write.
-const COOLDOWN_MS = 500;
+// writes then costs each phone one reply a second, and not one for each write.
+const COOLDOWN_MS = 1000;
 
 const hasChanges = page => page.items.length > 0 || page.more;
 
