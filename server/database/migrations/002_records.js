@@ -11,14 +11,21 @@ const COMMON_PARTY_COLUMNS = `
   opening_balance signed_amount not null,
   archived boolean not null`;
 
+const PARTY_TYPES = ['customer', 'driver', 'supplier'];
+
 // party_id may name one of three tables, so each gets a generated column to carry its foreign key.
-const PARTY_FOREIGN_KEYS = ['customer', 'driver', 'supplier']
-  .map(
-    type => `
+const PARTY_FOREIGN_KEYS = PARTY_TYPES.map(
+  type => `
       fk_${type}_id uuid generated always as (case when party_type = '${type}' then party_id end) stored,
       ${defineForeignKey(`fk_${type}_id`, `${type}s`)}`,
-  )
-  .join(',');
+).join(',');
+
+// Without these, deleting a party scans the table to check its foreign key.
+const createPartyKeyIndexes = table =>
+  PARTY_TYPES.map(
+    type =>
+      `create index on ${table} (business_id, fk_${type}_id) where fk_${type}_id is not null;`,
+  ).join('\n');
 
 const TRANSFER_COLUMNS = `
   party_type party_type not null,
@@ -196,6 +203,7 @@ const STATEMENTS = [
      check ((cheque_status is not null) = (method = 'cheque' and party_type = 'customer'))`,
   ),
   createIndexes('collections', [LIST_ORDER, 'party_id']),
+  createPartyKeyIndexes('collections'),
 
   createRecordTable(
     'payments',
@@ -204,6 +212,7 @@ const STATEMENTS = [
      check ((kind is not null) = (party_type = 'driver'))`,
   ),
   createIndexes('payments', [LIST_ORDER, 'party_id']),
+  createPartyKeyIndexes('payments'),
 
   createRecordTable(
     'debits',
@@ -230,6 +239,7 @@ const STATEMENTS = [
      ${PARTY_FOREIGN_KEYS}`,
   ),
   createIndexes('expenses', [LIST_ORDER, 'party_id', 'vehicle_id']),
+  createPartyKeyIndexes('expenses'),
 
   createRecordTable(
     'salaries',
