@@ -4,7 +4,7 @@ import {RECORD_TYPES} from '../records/index.js';
 import {findRecords, getRecord} from './queries.js';
 
 /** Returns {path, id} for each value of `field`, which may name a field of a line: "costs.driverId". */
-export function listReferenceValues(record, field) {
+function listReferenceValues(record, field) {
   const [name, lineFieldName] = field.split('.');
   const values = lineFieldName
     ? record[name].map((line, index) => ({
