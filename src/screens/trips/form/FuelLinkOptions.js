@@ -1,10 +1,28 @@
 // Offers to link a fuel cost line to a fuel entry, so that one purchase is one cost.
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CheckRow} from '~components';
 import useBooks from '~hooks/useBooks';
 import useFormat from '~hooks/useFormat';
+import useStableCallback from '~hooks/useStableCallback';
 import {joinDetails} from '~translations/formatter';
+
+const FuelLinkRow = memo(({entry, isChecked, onToggle}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (
+    <CheckRow
+      label={t('trips.sameAsFuelEntry')}
+      hint={joinDetails(
+        format.day(entry.date),
+        format.litres(entry.litres),
+        format.money(entry.amount),
+      )}
+      isChecked={isChecked}
+      onChange={value => onToggle(entry, value)}
+    />
+  );
+});
 
 const FuelLinkOptions = ({
   line,
@@ -14,8 +32,6 @@ const FuelLinkOptions = ({
   fuelEntries,
   setValues,
 }) => {
-  const {t} = useTranslation();
-  const format = useFormat();
   const linkedEntry = useBooks().get('fuel', line.fuelEntryId);
   const [isUserChoice, setIsUserChoice] = useState(
     isSaved || line.amount !== null,
@@ -39,7 +55,7 @@ const FuelLinkOptions = ({
     }
   }, [expectedId, line.fuelEntryId, path, setValues]);
 
-  function toggleLink(entry, isChecked) {
+  const toggleLink = useStableCallback((entry, isChecked) => {
     setIsUserChoice(true);
     setValues({
       [path]: {
@@ -48,19 +64,14 @@ const FuelLinkOptions = ({
         amount: line.amount ?? entry.amount,
       },
     });
-  }
+  });
 
   return entries.map(entry => (
-    <CheckRow
+    <FuelLinkRow
       key={entry.id}
-      label={t('trips.sameAsFuelEntry')}
-      hint={joinDetails(
-        format.day(entry.date),
-        format.litres(entry.litres),
-        format.money(entry.amount),
-      )}
+      entry={entry}
       isChecked={entry.id === line.fuelEntryId}
-      onChange={isChecked => toggleLink(entry, isChecked)}
+      onToggle={toggleLink}
     />
   ));
 };

@@ -1,20 +1,21 @@
 import {calculateFreightPrice} from '@yolkasa/books/figures/tripProfit';
 import {findLastTripOnRoute} from '@yolkasa/books/figures/tripSuggestions';
 import {convertKilogramsToTonnage} from '@yolkasa/books/input/numbers';
-import History from 'lucide-react-native/icons/history';
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Notice, NumberField, Row} from '~components';
 import useBooks from '~hooks/useBooks';
 import useFormat from '~hooks/useFormat';
-import {joinDetails} from '~translations/formatter';
+import useStableCallback from '~hooks/useStableCallback';
+import LastPriceNotice from './LastPriceNotice';
 
-const PriceCard = ({form: {values, setValues, record}, disabled}) => {
+/** `values` are the form's origin, destination, customerId, tonnage, ratePerTonne and freightPrice. */
+const PriceCard = ({savedTrip, disabled, setValues, ...values}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const books = useBooks();
   const {origin, destination, customerId} = values;
-  const excludedId = record?.id;
+  const excludedId = savedTrip?.id;
   const lastTrip = useMemo(
     () =>
       findLastTripOnRoute(books, {origin, destination, customerId, excludedId}),
@@ -34,14 +35,14 @@ const PriceCard = ({form: {values, setValues, record}, disabled}) => {
     });
   }
 
-  function applyLastPrice() {
+  const applyLastPrice = useStableCallback(() => {
     const {ratePerTonne, freightPrice} = lastTrip;
     if (calculateFreightPrice({tonnage: values.tonnage, ratePerTonne})) {
       updateFactors({ratePerTonne});
     } else {
       setValues({ratePerTonne: null, freightPrice});
     }
-  }
+  });
 
   return (
     <Card gap="sm">
@@ -82,24 +83,14 @@ const PriceCard = ({form: {values, setValues, record}, disabled}) => {
         onValueChange={() => setValues({ratePerTonne: null})}
       />
       {lastTrip && !disabled && (
-        <Notice
-          tone="neutral"
-          icon={History}
-          message={joinDetails(
-            t('trips.lastPrice', {amount: format.money(lastTrip.freightPrice)}),
-            lastTrip.ratePerTonne && `${format.money(lastTrip.ratePerTonne)}/t`,
-            format.day(lastTrip.date),
-          )}
-          actionLabel={
-            values.freightPrice === lastTrip.freightPrice
-              ? undefined
-              : t('trips.useLastPrice')
-          }
-          onAction={applyLastPrice}
+        <LastPriceNotice
+          trip={lastTrip}
+          isApplied={values.freightPrice === lastTrip.freightPrice}
+          onApply={applyLastPrice}
         />
       )}
     </Card>
   );
 };
 
-export default PriceCard;
+export default memo(PriceCard);

@@ -59,7 +59,17 @@ const TripFormScreen = () => {
           isLocked={isLocked}
           setValues={setValues}
         />
-        <PriceCard form={form} disabled={isLocked} />
+        <PriceCard
+          origin={values.origin}
+          destination={values.destination}
+          customerId={values.customerId}
+          tonnage={values.tonnage}
+          ratePerTonne={values.ratePerTonne}
+          freightPrice={values.freightPrice}
+          savedTrip={record}
+          disabled={isLocked}
+          setValues={setValues}
+        />
         <CostsCard
           costs={values.costs}
           vehicleId={values.vehicleId}
