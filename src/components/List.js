@@ -9,6 +9,9 @@ import {CardSegment} from './Card';
 // By default FlashList keeps the visible rows in place, which would hide a new row above them.
 const SCROLL_ANCHORING = {disabled: true};
 
+// Rows are mounted for twice this many points beyond the screen. It is FlashList's default on phones.
+const DRAW_DISTANCE = 250;
+
 // FlashList computes a layout for every item that it is given, so it gets more only as the user scrolls to them.
 const INITIAL_ITEM_LIMIT = 200;
 const ITEM_LIMIT_GROWTH = 4;
@@ -31,6 +34,7 @@ export const List = ({data, header, empty, onEndReached, ...props}) => {
   return (
     <FlashList
       data={items}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={handleEndReached}
       onEndReachedThreshold={PRELOADED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
