@@ -17,8 +17,15 @@ const HOME_TOTALS_DELAY_MS = 400;
 const PULL_DELAY_MS_PER_ENTRY = 20;
 const MAX_PULL_DELAY_MS = 10_000;
 
-const createRefetchInterval = getDelayMs => query =>
-  query.state.status === 'error' ? RETRY_INTERVAL_MS : getDelayMs();
+const createRefetchInterval =
+  getDelayMs =>
+  ({state}) => {
+    // React Query's timer would otherwise keep firing throughout a long poll.
+    if (state.fetchStatus === 'fetching') {
+      return false;
+    }
+    return state.status === 'error' ? RETRY_INTERVAL_MS : getDelayMs();
+  };
 
 function getPullDelayMs({outbox}) {
   const {length} = outbox.filter(entry => entry.status === 'pending');
