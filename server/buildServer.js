@@ -12,7 +12,7 @@ import {registerHistoryRoutes} from './history/routes.js';
 import {addAccessControl} from './http/accessControl.js';
 import {addErrorHandling, sendError} from './http/errorHandling.js';
 import {registerHealthRoute} from './http/health.js';
-import {LOG_SERIALIZERS} from './http/logSerializers.js';
+import {CompletionLogController, LOG_SERIALIZERS} from './http/logging.js';
 import {addAuthRateLimit, addUserRateLimit} from './http/rateLimits.js';
 import {addRequestValidation} from './http/requestValidation.js';
 import {addResponseHeaders} from './http/responseHeaders.js';
@@ -51,6 +51,7 @@ export async function buildServer({
 }) {
   const server = Fastify({
     logger: logger && {...logger, serializers: LOG_SERIALIZERS},
+    logController: new CompletionLogController(),
     trustProxy,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,

@@ -1,5 +1,6 @@
 // The production entry point: applies the migrations and listens.
 import closeWithGrace from 'close-with-grace';
+import pino from 'pino';
 import {scheduleCleanup} from './accounts/cleanup.js';
 import {createTranscriber} from './assistant/transcriber.js';
 import {buildServer} from './buildServer.js';
@@ -19,7 +20,8 @@ async function startServer() {
     mailer: createMailer(settings),
     transcriber: settings.SPEECH_URL && createTranscriber(settings),
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
-    logger: {level: 'info'},
+    // Buffered, because a synchronous write for each line blocks the event loop.
+    logger: {level: 'info', stream: pino.destination({sync: false})},
     trustProxy: settings.TRUST_PROXY,
   });
   scheduleCleanup(server);
