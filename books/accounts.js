@@ -10,6 +10,7 @@ import {
 
 export const CODE_LENGTH = 6;
 export const MAX_CODE_ATTEMPTS = 5;
+export const MAX_INVITES_PER_DAY = 50;
 export const MAX_CODES_PER_DAY = 5;
 export const RESET_CODE_LIFETIME_MINUTES = 15;
 export const INVITE_LIFETIME_DAYS = 7;

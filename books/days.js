@@ -1,8 +1,8 @@
 // Calendar arithmetic on YYYY-MM-DD strings. It uses UTC only, so the host's time zone has no effect.
-const MS_PER_DAY = 86_400_000;
+import {MS_PER_DAY, MS_PER_HOUR} from './durations.js';
 
 // Türkiye has stayed on UTC+3 since 2016. Only clock readings are converted, never past dates.
-const ISTANBUL_OFFSET_MS = 3 * 3_600_000;
+const ISTANBUL_OFFSET_MS = 3 * MS_PER_HOUR;
 
 const toUtcDay = timestamp => new Date(timestamp).toISOString().slice(0, 10);
 

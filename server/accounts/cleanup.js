@@ -1,5 +1,5 @@
 // Reclaims space only: every query already ignores expired rows.
-import {MS_PER_HOUR} from './durations.js';
+import {MS_PER_HOUR} from '@yolkasa/books/durations';
 import {SESSION_IDLE_TIMEOUT_MS} from './sessions.js';
 
 export async function deleteExpiredRows({db, clock}) {

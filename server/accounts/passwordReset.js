@@ -1,7 +1,7 @@
 import {RESET_CODE_LIFETIME_MINUTES} from '@yolkasa/books/accounts';
+import {MS_PER_MINUTE} from '@yolkasa/books/durations';
 import {createResetMail} from '../mail/codeMails.js';
 import {consumeCode, createCode, verifyCode} from './codes.js';
-import {MS_PER_MINUTE} from './durations.js';
 import {consumeQuota, getMailedCodeQuota} from './quotas.js';
 import {hashSecret} from './secrets.js';
 import {findUserByEmail, setPasswordHash} from './users.js';

@@ -2,11 +2,12 @@
 import {hash, randomUUID} from 'node:crypto';
 import {
   MAX_CODES_PER_DAY,
+  MAX_INVITES_PER_DAY,
   MAX_WRONG_PASSWORDS,
   WRONG_PASSWORD_WINDOW_MINUTES,
 } from '@yolkasa/books/accounts';
 import {DomainError} from '@yolkasa/books/errors';
-import {MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE} from './durations.js';
+import {MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE} from '@yolkasa/books/durations';
 
 // Hashed, so that the table lists no e-mail or IP address.
 const createKey = (...parts) => hash('sha256', JSON.stringify(parts));
@@ -25,6 +26,15 @@ export const getMailedCodeQuota = email => ({
   windowMs: MS_PER_DAY,
   fieldName: 'email',
   fieldCode: 'tooManyCodes',
+});
+
+// An invite carries the business's name to any address, so one account must not be able to send without limit.
+export const getSentInviteQuota = userId => ({
+  key: createKey('sentInvite', userId),
+  limit: MAX_INVITES_PER_DAY,
+  windowMs: MS_PER_DAY,
+  fieldName: 'email',
+  fieldCode: 'tooManyInvites',
 });
 
 const createQuotaError = ({limit, fieldName, fieldCode}, waitMs) =>

@@ -1,8 +1,8 @@
 // Bearer tokens. Only their hashes are stored.
 import {hash, randomBytes} from 'node:crypto';
+import {MS_PER_DAY, MS_PER_HOUR} from '@yolkasa/books/durations';
 import {createBatchLoader} from '../database/batchLoader.js';
 import {notifyBusiness} from '../sync/changeListener.js';
-import {MS_PER_DAY, MS_PER_HOUR} from './durations.js';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
 

@@ -4,7 +4,12 @@ import {PARTY_RECORD_TYPES} from '@yolkasa/books/records/parties';
 import {fetchPage, whereOlderThanCursor} from '../http/pagination.js';
 import {queryRecords} from '../records/recordRepository.js';
 
-const LEDGER_SORT_COLUMNS = ['date', 'enteredAt', 'sourceId', 'position'];
+export const LEDGER_SORT_COLUMNS = [
+  'date',
+  'enteredAt',
+  'sourceId',
+  'position',
+];
 
 export const queryLedger = ({db, businessId}) =>
   db('ledgerEntries').where({businessId});

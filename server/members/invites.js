@@ -2,11 +2,12 @@ import {randomUUID} from 'node:crypto';
 import {INVITE_LIFETIME_DAYS, MAX_CODE_ATTEMPTS} from '@yolkasa/books/accounts';
 import {toDay} from '@yolkasa/books/days';
 import {createStateError, DomainError} from '@yolkasa/books/errors';
+import {MS_PER_DAY} from '@yolkasa/books/durations';
 import {consumeCode, createCode, verifyCode} from '../accounts/codes.js';
-import {MS_PER_DAY} from '../accounts/durations.js';
 import {
   consumeQuota,
   getMailedCodeQuota,
+  getSentInviteQuota,
   refundQuota,
 } from '../accounts/quotas.js';
 import {findUserByEmail, lockUser} from '../accounts/users.js';
@@ -48,7 +49,14 @@ export async function sendInvite(services, {session, body, log}) {
   if (await queryMembers(db, businessId).where({email}).first('userId')) {
     throw createStateError('email', 'memberExists');
   }
-  const quotaUseId = await consumeQuota(services, getMailedCodeQuota(email));
+  const senderUseId = await consumeQuota(
+    services,
+    getSentInviteQuota(session.userId),
+  );
+  const recipientUseId = await consumeQuota(
+    services,
+    getMailedCodeQuota(email),
+  );
   const {code, columns} = await createCode(
     clock,
     INVITE_LIFETIME_DAYS * MS_PER_DAY,
@@ -62,7 +70,8 @@ export async function sendInvite(services, {session, body, log}) {
     inviterEmail: session.email,
   });
   if (!(await deliverMail(mailer, mail, log))) {
-    await refundQuota(db, quotaUseId);
+    await refundQuota(db, senderUseId);
+    await refundQuota(db, recipientUseId);
     throw new DomainError('mailUnavailable');
   }
   return saveInvite(services, {businessId, email, ...columns});

@@ -11,7 +11,7 @@ export const notifyBusiness = (db, businessId) =>
 
 export async function startChangeListener(db, logger) {
   const emitter = new EventEmitter().setMaxListeners(0);
-  const wakeAll = () =>
+  const notifyAllSubscribers = () =>
     emitter.eventNames().forEach(businessId => emitter.emit(businessId));
   let client;
   let reconnectTimer;
@@ -32,7 +32,7 @@ export async function startChangeListener(db, logger) {
       await client.connect();
       await client.query(`listen ${CHANNEL}`);
       // Notifications sent while disconnected are lost, so every waiting request checks again.
-      wakeAll();
+      notifyAllSubscribers();
     } catch (error) {
       logger.warn(
         {code: error.code},
@@ -53,7 +53,7 @@ export async function startChangeListener(db, logger) {
     async stop() {
       isStopped = true;
       clearTimeout(reconnectTimer);
-      wakeAll();
+      notifyAllSubscribers();
       await client.end();
     },
   };

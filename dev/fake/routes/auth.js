@@ -6,7 +6,7 @@ import {
   signUpSchema,
 } from '@yolkasa/books/accounts';
 import {DomainError} from '@yolkasa/books/errors';
-import {MS_PER_MINUTE} from '../../../server/accounts/durations.js';
+import {MS_PER_MINUTE} from '@yolkasa/books/durations';
 import {createResetMail} from '../../../server/mail/codeMails.js';
 import {createCode, verifyCode} from '../codes.js';
 import {

@@ -4,8 +4,8 @@ import {
   INVITE_LIFETIME_DAYS,
 } from '@yolkasa/books/accounts';
 import {createStateError, DomainError} from '@yolkasa/books/errors';
+import {MS_PER_DAY} from '@yolkasa/books/durations';
 import {v4 as createId} from 'uuid';
-import {MS_PER_DAY} from '../../../server/accounts/durations.js';
 import {pageQuerySchema} from '../../../server/http/pagination.js';
 import {createInviteMail} from '../../../server/mail/codeMails.js';
 import {createCode, isCodeUsable, verifyCode} from '../codes.js';

@@ -1,4 +1,5 @@
 // Words the answer to a report. Pure: it takes figures and returns text.
+import {getRecordName} from '@yolkasa/books/figures/directory';
 import {getPeriod} from '@yolkasa/books/days';
 import {getPayable, getReceivable} from '@yolkasa/books/figures/dashboard';
 import {sumAmounts} from '@yolkasa/books/money';
@@ -16,7 +17,7 @@ export const getReportRange = ({from, to}, today) =>
 function summarizeParties(partyBalances, getAmount) {
   const parties = partyBalances
     .map(row => ({
-      name: row.party.title ?? row.party.name,
+      name: getRecordName(row.party),
       amount: getAmount(row),
     }))
     .filter(({amount}) => amount > 0)

@@ -9,6 +9,7 @@ import {
   queryPartyEntries,
   sumColumn,
   whereDateInRange,
+  LEDGER_SORT_COLUMNS,
 } from '../../figures/ledgerQueries.js';
 import {fetchVehicleProfits} from '../../figures/reportQueries.js';
 import {findRecord, queryRecords} from '../../records/recordRepository.js';
@@ -38,7 +39,7 @@ async function fetchCustomerBalance(scope, {customerId, today}) {
     customer.openingBalance + (await sumColumn(queryEntries(), 'effect'));
   const entries = await queryEntries()
     .where('effect', '>', 0)
-    .orderBy(['date', 'enteredAt', 'sourceId', 'position'])
+    .orderBy(LEDGER_SORT_COLUMNS)
     .select('date', 'dueDate', 'effect', 'category');
   const debts = allocateBalance({customer, entries, balance});
   return {balance, overdue: sumByAge(debts, today).overdue};

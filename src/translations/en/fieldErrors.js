@@ -25,6 +25,8 @@ export default {
     'The code is wrong or no longer works. Check the latest e-mail, or ask for a new code.',
   tooManyWrongPasswords:
     'Too many wrong passwords. Try again in {{minutes}} min.',
+  tooManyInvites:
+    'You can send {{limit}} invites a day. Try again in {{hours}} h.',
   tooManyCodes:
     'An address can get {{limit}} codes a day. Try again in {{hours}} h.',
   invalidDate: "This isn't a valid date.",

@@ -24,6 +24,8 @@ export default {
     'Kod hatalı ya da artık geçerli değil. Son e-postaya bakın ya da yeni kod isteyin.',
   tooManyWrongPasswords:
     'Şifre çok kez hatalı girildi. {{minutes}} dakika sonra tekrar deneyin.',
+  tooManyInvites:
+    'Günde en çok {{limit}} davet gönderebilirsiniz. {{hours}} saat sonra tekrar deneyin.',
   tooManyCodes:
     'Bir adrese günde en çok {{limit}} kod gönderilir. {{hours}} saat sonra tekrar deneyin.',
   invalidDate: 'Geçerli bir tarih değil.',

@@ -1,5 +1,9 @@
 import {PassThrough} from 'node:stream';
-import {MS_PER_DAY, MS_PER_MINUTE} from '../../../server/accounts/durations.js';
+import {MS_PER_DAY, MS_PER_MINUTE} from '@yolkasa/books/durations';
+import {
+  consumeQuota,
+  getSentInviteQuota,
+} from '../../../server/accounts/quotas.js';
 import {startLongPoll} from '../../support/longPoll.js';
 import {
   createEmail,
@@ -33,12 +37,27 @@ async function inviteNewUser() {
   const {email} = invitee.user;
   const invite = await owner.create('/invites', {email});
   const acceptInvite = code => invitee.post('/invites/accept', {code});
-  return {invitee, email, invite, accept, code: readCode(email)};
+  return {invitee, email, invite, acceptInvite, code: readCode(email)};
 }
 
 describe('invites', () => {
+  test('an owner can send 50 a day', async () => {
+    await repeatConcurrently(49, () =>
+      consumeQuota(
+        testServer.server.services,
+        getSentInviteQuota(owner.user.uid),
+      ),
+    );
+    await owner.create('/invites', {email: createEmail()});
+
+    expect(await owner.post('/invites', {email: createEmail()})).toMatchObject({
+      status: 429,
+      body: {fields: {email: {code: 'tooManyInvites'}}},
+    });
+  });
+
   test('the invited user joins as staff', async () => {
-    const {invitee, accept, code} = await inviteNewUser();
+    const {invitee, acceptInvite, code} = await inviteNewUser();
 
     expect(await acceptInvite(code)).toMatchObject({
       status: 200,
@@ -70,7 +89,7 @@ describe('invites', () => {
   });
 
   test('the code chooses between two inviting businesses', async () => {
-    const {email, accept} = await inviteNewUser();
+    const {email, acceptInvite} = await inviteNewUser();
     const otherOwner = await signUpOwner(send);
     await otherOwner.create('/invites', {email});
 
@@ -80,7 +99,7 @@ describe('invites', () => {
   });
 
   test('resending replaces the code and keeps one invite', async () => {
-    const {email, invite, accept, code} = await inviteNewUser();
+    const {email, invite, acceptInvite, code} = await inviteNewUser();
     await owner.create('/invites', {email: ` ${email.toUpperCase()} `});
 
     expect((await owner.read('/invites')).items).toEqual([invite]);
@@ -89,7 +108,7 @@ describe('invites', () => {
   });
 
   test('a withdrawn code is rejected', async () => {
-    const {invite, accept, code} = await inviteNewUser();
+    const {invite, acceptInvite, code} = await inviteNewUser();
 
     expect((await owner.delete(`/invites/${invite.id}`)).status).toBe(204);
     expect(await acceptInvite(code)).toMatchObject(INVALID_CODE);
@@ -99,14 +118,14 @@ describe('invites', () => {
     [7 * MS_PER_DAY - 1, 200],
     [7 * MS_PER_DAY, 422],
   ])('a code used after %i ms gets %i', async (delayMs, status) => {
-    const {accept, code} = await inviteNewUser();
+    const {acceptInvite, code} = await inviteNewUser();
     testServer.advanceTime(delayMs);
 
     expect((await acceptInvite(code)).status).toBe(status);
   });
 
   test('five wrong codes expire the invite', async () => {
-    const {accept, code} = await inviteNewUser();
+    const {acceptInvite, code} = await inviteNewUser();
     await repeatConcurrently(5, () => acceptInvite(createWrongCode(code)));
 
     expect(await acceptInvite(code)).toMatchObject(INVALID_CODE);

@@ -1,4 +1,4 @@
-import {MS_PER_DAY, MS_PER_MINUTE} from '../../../server/accounts/durations.js';
+import {MS_PER_DAY, MS_PER_MINUTE} from '@yolkasa/books/durations';
 import {findUserByEmail, signIn} from '../../../server/accounts/users.js';
 import {
   countStatuses,

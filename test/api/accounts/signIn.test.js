@@ -1,4 +1,4 @@
-import {MS_PER_DAY, MS_PER_MINUTE} from '../../../server/accounts/durations.js';
+import {MS_PER_DAY, MS_PER_MINUTE} from '@yolkasa/books/durations';
 import {countStatuses, repeatConcurrently} from '../../support/attempts.js';
 import {
   createClient,

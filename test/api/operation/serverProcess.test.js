@@ -1,3 +1,4 @@
+import {MS_PER_DAY} from '@yolkasa/books/durations';
 import {
   createDatabase,
   dropDatabase,
@@ -5,7 +6,6 @@ import {
 } from '../../../dev/database.js';
 import {startInbox} from '../../../dev/mail/startInbox.js';
 import {deleteExpiredRows} from '../../../server/accounts/cleanup.js';
-import {MS_PER_DAY} from '../../../server/accounts/durations.js';
 import {connectDatabase} from '../../../server/database/connect.js';
 import {startLongPoll} from '../../support/longPoll.js';
 import {
