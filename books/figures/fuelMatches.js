@@ -97,14 +97,24 @@ export function listDuplicateFuelCosts(books, today) {
   );
 }
 
+/** A linked line posts nothing, so it may be a share of the fuel entry's amount but not more. */
+export const linkCostLine = (line, fuelEntry) => ({
+  ...line,
+  fuelEntryId: fuelEntry.id,
+  amount:
+    line.amount > 0
+      ? Math.min(line.amount, fuelEntry.amount)
+      : fuelEntry.amount,
+});
+
 /** Returns the change that points the trip's `line` to the fuel entry, after which the line posts nothing. */
-export const createFuelLinkChange = ({trip, line}, fuelEntryId) => ({
+export const createFuelLinkChange = ({trip, line}, fuelEntry) => ({
   type: 'trips',
   id: trip.id,
   action: 'update',
   fields: {
     costs: trip.costs.map(other =>
-      other.id === line.id ? {...other, fuelEntryId} : other,
+      other.id === line.id ? linkCostLine(other, fuelEntry) : other,
     ),
   },
   base: {costs: trip.costs},

@@ -59,7 +59,7 @@ describe('listDuplicateFuelCosts', () => {
   test('linking a duplicate leaves one expense and one cash movement', () => {
     const fuelEntry = createFill({paidCash: true});
     createTrip({paidBy: 'cash'});
-    firm.applyChange(createFuelLinkChange(listDuplicates()[0], fuelEntry.id));
+    firm.applyChange(createFuelLinkChange(listDuplicates()[0], fuelEntry));
     expect(firm.books.getAccount('expense').total).toBe(AMOUNT);
     expect(firm.books.getAccount('cash').total).toBe(-AMOUNT);
   });
@@ -113,4 +113,18 @@ describe('a new fuel form', () => {
       driverId: null,
     });
   });
+});
+
+test('linking a line to a smaller fuel entry lowers it to that amount', () => {
+  const {createRecord, applyChange} = createSampleBooks();
+  const trip = createRecord('trips', {
+    costs: [{kind: 'fuel', amount: 900_000, paidBy: 'cash'}],
+  });
+  const smallerEntry = createRecord('fuel', {amount: 500_000});
+
+  const {costs} = applyChange(
+    createFuelLinkChange({trip, line: trip.costs[0]}, smallerEntry),
+  );
+
+  expect(costs[0].amount).toBe(500_000);
 });

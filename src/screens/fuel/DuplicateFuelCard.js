@@ -61,7 +61,7 @@ const DuplicateFuelCard = ({books, duplicate}) => {
   async function linkDuplicate() {
     if (!hasDifferentPayment(line, fuelEntry) || (await reconcilePayments())) {
       await saveChange(
-        createFuelLinkChange(duplicate, fuelEntry.id),
+        createFuelLinkChange(duplicate, fuelEntry),
         t('fuel.duplicates.linked'),
       );
     }

@@ -42,7 +42,7 @@ const useFuelForm = ({entryId, isNew}) => {
     // A record form closes its screen once it has saved.
     if (draft.link && !navigation.isFocused()) {
       await saveChange(
-        createFuelLinkChange(draft.link, entryId),
+        createFuelLinkChange(draft.link, {...draft.fields, id: entryId}),
         t('fuel.savedAndLinked'),
       );
     }

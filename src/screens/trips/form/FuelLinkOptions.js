@@ -1,4 +1,5 @@
 // Offers to link a fuel cost line to a fuel entry, so that one purchase is one cost.
+import {linkCostLine} from '@yolkasa/books/figures/fuelMatches';
 import {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CheckRow} from '~components';
@@ -58,11 +59,9 @@ const FuelLinkOptions = ({
   const toggleLink = useStableCallback((entry, isChecked) => {
     setIsUserChoice(true);
     setValues({
-      [path]: {
-        ...line,
-        fuelEntryId: isChecked ? entry.id : null,
-        amount: line.amount ?? entry.amount,
-      },
+      [path]: isChecked
+        ? linkCostLine(line, entry)
+        : {...line, fuelEntryId: null},
     });
   });
 
