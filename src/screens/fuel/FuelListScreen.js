@@ -1,12 +1,9 @@
-import {listActiveRecords} from '@yolkasa/books/figures/directory';
 import {filterFuelEntries} from '@yolkasa/books/figures/fuelList';
 import {listDuplicateFuelCosts} from '@yolkasa/books/figures/fuelMatches';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   CardList,
-  Chip,
-  ChipScroller,
   DateFilterChips,
   EmptyView,
   HeaderFigure,
@@ -19,6 +16,7 @@ import useBooks from '~hooks/useBooks';
 import useDateFilter from '~hooks/useDateFilter';
 import useFormat from '~hooks/useFormat';
 import useToday from '~hooks/useToday';
+import VehicleFilter from '~screens/vehicles/VehicleFilter';
 import {joinDetails} from '~translations/formatter';
 import FuelRow from './FuelRow';
 
@@ -38,7 +36,6 @@ const FuelListScreen = ({navigation}) => {
     () => listDuplicateFuelCosts(books, today).length,
     [books, today],
   );
-  const vehicles = listActiveRecords(books, 'vehicles');
   const hasEntries = books.list('fuel').length > 0;
   const openForm = () =>
     navigation.navigate(
@@ -60,19 +57,8 @@ const FuelListScreen = ({navigation}) => {
         filter={dateFilter}
         presets={['threeMonths', 'thisMonth', 'lastMonth', 'all']}
       />
-      {vehicles.length > 1 && (
-        <ChipScroller>
-          {[{id: null, plate: t('trips.allVehicles')}, ...vehicles].map(
-            ({id, plate}) => (
-              <Chip
-                key={plate}
-                label={plate}
-                isSelected={vehicleId === id}
-                onPress={() => setVehicleId(id)}
-              />
-            ),
-          )}
-        </ChipScroller>
+      {books.list('vehicles').length > 1 && (
+        <VehicleFilter value={vehicleId} onChange={setVehicleId} />
       )}
     </>
   );

@@ -1,26 +1,9 @@
-import {compareByName} from '@yolkasa/books/figures/directory';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  DateFilterChips,
-  FieldFrame,
-  RECORD_ICONS,
-  SelectInput,
-  Sheet,
-} from '~components';
-import useBooks from '~hooks/useBooks';
+import {Button, DateFilterChips, FieldFrame, Sheet} from '~components';
+import VehicleFilter from '~screens/vehicles/VehicleFilter';
 
 const TripFilterSheet = ({dateFilter, vehicleId, onVehicleChange, onClose}) => {
   const {t} = useTranslation();
-  const vehicles = [...useBooks().list('vehicles')].sort(compareByName);
-  const options = [
-    {value: null, label: t('trips.allVehicles')},
-    ...vehicles.map(({id, plate}) => ({
-      value: id,
-      label: plate,
-      icon: RECORD_ICONS.vehicles,
-    })),
-  ];
 
   return (
     <Sheet
@@ -33,12 +16,7 @@ const TripFilterSheet = ({dateFilter, vehicleId, onVehicleChange, onClose}) => {
           presets={['all', 'thisMonth', 'lastMonth']}
         />
       </FieldFrame>
-      <SelectInput
-        label={t('fields.vehicleId')}
-        options={options}
-        value={vehicleId}
-        onChange={onVehicleChange}
-      />
+      <VehicleFilter value={vehicleId} onChange={onVehicleChange} />
     </Sheet>
   );
 };
