@@ -7,7 +7,7 @@ import {spacing} from '~theme';
 import {CardSegment} from './Card';
 
 // By default FlashList keeps the visible rows in place, which would hide a new row above them.
-const SCROLL_ANCHORING = {disabled: true};
+export const SCROLL_ANCHORING = {disabled: true};
 
 // Rows are mounted for twice this many points beyond the screen. It is FlashList's default on phones.
 const DRAW_DISTANCE = 250;

@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import useSearch from '~hooks/useSearch';
 import {spacing} from '~theme';
 import Button from './Button';
+import {SCROLL_ANCHORING} from './List';
 import ListRow from './ListRow';
 import SearchInput from './SearchInput';
 import Sheet from './Sheet';
@@ -61,6 +62,7 @@ const PickerSheet = ({title, options, value, onSelect, onAdd, onClose}) => {
       <View style={[styles.list, {height: listHeight}]}>
         <FlashList
           data={matches}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
           keyExtractor={option => String(option.value)}
           renderItem={renderOption}
           keyboardShouldPersistTaps="handled"

@@ -19,8 +19,11 @@ const FeedbackProvider = ({children}) => {
   );
 
   const closeDialog = value => {
-    setDialog(null);
     dialog.resolve(value);
+    // Deferred, so that a following dialog reuses the modal: iOS cannot present one while dismissing another.
+    setTimeout(() =>
+      setDialog(current => (current === dialog ? null : current)),
+    );
   };
 
   return (

@@ -8,7 +8,7 @@ export function createAppStore({device, api}) {
   const store = configureStore({
     reducer: {
       preferences: persistReducer(
-        {key: 'preferences', version: 1, storage: device.storage},
+        {key: 'preferences', version: 1, storage: device.storage, timeout: 0},
         preferencesSlice.reducer,
       ),
       session: sessionSlice.reducer,

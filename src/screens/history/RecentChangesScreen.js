@@ -12,8 +12,9 @@ const RecentChangesScreen = ({navigation}) => {
   const changes = useRecentChanges();
   const openRecord = useOpenRecord();
 
-  function openChange({type, id}) {
-    if (books.get(type, id)) {
+  function openChange({type, id, action}) {
+    // The list may show a deletion before the phone has pulled it.
+    if (action !== 'delete' && books.get(type, id)) {
       openRecord(type, id);
     } else {
       navigation.navigate('RecordHistory', {type, id});

@@ -22,11 +22,16 @@ const CREDITOR_TYPES = ['driver', 'supplier', 'customer'];
 
 // The least width per character at which a figure stays readable. A longer figure takes a row of its own.
 const MIN_CHARACTER_WIDTH = 8;
+const MIN_LABEL_LENGTH = 12;
 
 const useMinFigureWidth = amount => {
   const format = useFormat();
   const {fontScale} = useWindowDimensions();
-  return format.money(amount).length * MIN_CHARACTER_WIDTH * fontScale;
+  return (
+    Math.max(format.money(amount).length, MIN_LABEL_LENGTH) *
+    MIN_CHARACTER_WIDTH *
+    fontScale
+  );
 };
 
 function describeReceivables({overdue, debtorCount}, {t, format}) {

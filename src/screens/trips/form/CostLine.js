@@ -34,7 +34,7 @@ const CostSummary = memo(({kind, caption, hasLongAmount, onPress}) => {
       <Column fill>
         <Text variant="medium">{t(`trips.costKindsShort.${kind}`)}</Text>
         <Row gap="xs">
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {caption}
           </Text>
           <Icon icon={ChevronDown} size={14} />

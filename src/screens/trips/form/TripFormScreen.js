@@ -7,7 +7,7 @@ import useBooks from '~hooks/useBooks';
 import useRecordForm from '~hooks/useRecordForm';
 import useToday from '~hooks/useToday';
 import CostsCard from './CostsCard';
-import JobCard from './JobCard';
+import AssignmentCard from './AssignmentCard';
 import PriceCard from './PriceCard';
 import ProfitBar from './ProfitBar';
 import RecentJobs from './RecentJobs';
@@ -50,7 +50,7 @@ const TripFormScreen = () => {
             setValues={setValues}
           />
         )}
-        <JobCard
+        <AssignmentCard
           origin={values.origin}
           destination={values.destination}
           vehicleId={values.vehicleId}

@@ -1,12 +1,11 @@
 // Where the trip goes, for whom, and with which vehicle and driver.
-import {findLastDriverId} from '@yolkasa/books/figures/tripSuggestions';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, RecordField, Row} from '~components';
-import useBooks from '~hooks/useBooks';
+import useDriverSuggestion from '~hooks/useDriverSuggestion';
 import RouteFields from './RouteFields';
 
-const JobCard = ({
+const AssignmentCard = ({
   origin,
   destination,
   vehicleId,
@@ -16,18 +15,11 @@ const JobCard = ({
   setValues,
 }) => {
   const {t} = useTranslation();
-  const books = useBooks();
-
   // Changing a saved trip's driver moves pay between accounts, so only a new trip gets the suggestion.
-  function suggestDriver(chosenVehicleId) {
-    const isUnchosen =
-      !driverId || driverId === findLastDriverId(books, vehicleId);
-    if (isNew && isUnchosen) {
-      setValues({
-        driverId: findLastDriverId(books, chosenVehicleId) ?? driverId,
-      });
-    }
-  }
+  const suggestDriver = useDriverSuggestion({
+    values: {vehicleId, driverId},
+    setValues,
+  });
 
   return (
     <Card gap="sm">
@@ -48,7 +40,7 @@ const JobCard = ({
           name="vehicleId"
           type="vehicles"
           label={t('fields.vehicleId')}
-          onValueChange={suggestDriver}
+          onValueChange={isNew ? suggestDriver : undefined}
         />
         <RecordField
           fill
@@ -61,4 +53,4 @@ const JobCard = ({
   );
 };
 
-export default memo(JobCard);
+export default memo(AssignmentCard);
