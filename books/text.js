@@ -68,3 +68,6 @@ export function compareTurkish(first, second) {
   }
   return left.length - right.length;
 }
+
+/** Returns a company's title as people say it: "Akın Lojistik" for "Akın Lojistik Ltd. Şti.". */
+export const shortenTitle = title => title.split(/\s+/).slice(0, 2).join(' ');

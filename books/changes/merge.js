@@ -36,9 +36,7 @@ function diffLine(original, edited) {
 }
 
 const isSameLine = (first, second) =>
-  first && second
-    ? Object.keys(diffLine(first, second).fields).length === 0
-    : first === second;
+  first && second ? isEmptyEdit(diffLine(first, second)) : first === second;
 
 /** Merges one line. An undefined version means that the line is absent on that side. */
 function mergeLine(currentLine, editedLine, baseLine) {

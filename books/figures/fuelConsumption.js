@@ -28,7 +28,7 @@ const calculateConsumption = (entries, distance) =>
   multiplyByRatio(sumMillilitres(entries), 1, distance) / 10;
 
 /** Returns the entries before `index`, newest first, up to and including the nearest full one. */
-function listBackToFullTank(entries, index, excludedId) {
+function listEntriesSinceFullTank(entries, index, excludedId) {
   const earlierEntries = [];
   for (let current = index - 1; current >= 0; current--) {
     const entry = entries[current];
@@ -50,7 +50,7 @@ export function getFillFigures(books, entry) {
   const {id, vehicleId, odometer, litres, amount, partial} = entry;
   const entries = listVehicleEntries(books, vehicleId);
   const position = {enteredAt: UNSAVED_ENTERED_AT, ...entry};
-  const earlierEntries = listBackToFullTank(
+  const earlierEntries = listEntriesSinceFullTank(
     entries,
     findPartitionIndex(
       entries,
@@ -92,7 +92,7 @@ export function getFuelAverages(books, vehicleId, range) {
   const entries = listVehicleEntries(books, vehicleId);
   const {start, end} = findDateRange(entries, range);
   const candidates = [
-    ...listBackToFullTank(entries, start).reverse(),
+    ...listEntriesSinceFullTank(entries, start).reverse(),
     ...entries.slice(start, end),
   ];
   const fullTanks = candidates.filter(entry => !entry.partial);

@@ -12,8 +12,11 @@ const MOVEMENT_KINDS = [
   'collection',
 ];
 
+export const isReimbursement = ({kind, category}) =>
+  kind === 'earning' && category !== 'driverPay';
+
 function getMovementKind({kind, category}) {
-  if (kind === 'earning' && category !== 'driverPay') {
+  if (isReimbursement({kind, category})) {
     return 'reimbursement';
   }
   return kind === 'expense' && category === 'fuel' ? 'fuel' : kind;

@@ -15,7 +15,7 @@ function findLastActiveTrip(trips, predicate = () => true) {
   return undefined;
 }
 
-const keepIfActive = (books, type, id) =>
+const getIdIfActive = (books, type, id) =>
   books.get(type, id)?.archived === false ? id : null;
 
 /** Returns the latest trip of each recent route and customer, newest first. */
@@ -34,9 +34,9 @@ export function listRecentJobs(books) {
 export const getRepeatFields = (books, trip) => ({
   origin: trip.origin,
   destination: trip.destination,
-  customerId: keepIfActive(books, 'customers', trip.customerId),
-  vehicleId: keepIfActive(books, 'vehicles', trip.vehicleId),
-  driverId: keepIfActive(books, 'drivers', trip.driverId),
+  customerId: getIdIfActive(books, 'customers', trip.customerId),
+  vehicleId: getIdIfActive(books, 'vehicles', trip.vehicleId),
+  driverId: getIdIfActive(books, 'drivers', trip.driverId),
   tonnage: trip.tonnage,
   ratePerTonne: trip.ratePerTonne,
   freightPrice: trip.freightPrice,
@@ -71,7 +71,7 @@ export function findLastTripOnRoute(
 }
 
 export const findLastDriverId = (books, vehicleId) =>
-  keepIfActive(
+  getIdIfActive(
     books,
     'drivers',
     findLastActiveTrip(books.listBy('trips', 'vehicleId', vehicleId))?.driverId,

@@ -35,7 +35,7 @@ export const getNextInvoiceSequence = ({invoiceCounters}, day) =>
   invoiceCounters[day.slice(0, 4)] ?? 1;
 
 /** Sets `nextInvoiceNo`, which is derived: numbering restarts each year without a write. */
-export const withNextInvoiceNo = (record, today) => ({
+export const addNextInvoiceNo = (record, today) => ({
   ...record,
   nextInvoiceNo: getNextInvoiceSequence(record, today),
 });
@@ -46,7 +46,7 @@ export function setNextInvoiceSequence(record, {day, sequence, today}) {
     ...record.invoiceCounters,
     [day.slice(0, 4)]: sequence,
   };
-  return withNextInvoiceNo({...record, invoiceCounters}, today);
+  return addNextInvoiceNo({...record, invoiceCounters}, today);
 }
 
 export function createBusinessRecord(fields, {id, ownerUid, now, today}) {
@@ -86,7 +86,7 @@ export const business = defineRecordType({
       record.nextInvoiceNo === null ||
       record.nextInvoiceNo === previous.nextInvoiceNo
     ) {
-      return {record: withNextInvoiceNo(record, today)};
+      return {record: addNextInvoiceNo(record, today)};
     }
     if (record.nextInvoiceNo < currentSequence) {
       throw createFieldError('nextInvoiceNo', 'tooSmall', {

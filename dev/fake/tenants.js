@@ -7,7 +7,7 @@ import {toDay} from '@yolkasa/books/days';
 import {DomainError} from '@yolkasa/books/errors';
 import {
   createBusinessRecord,
-  withNextInvoiceNo,
+  addNextInvoiceNo,
 } from '@yolkasa/books/records/business';
 import {hasSalariesToAccrue} from '@yolkasa/books/records/salaryAccrual';
 import {createBooks} from '@yolkasa/books/store/createBooks';
@@ -28,7 +28,7 @@ export function getBooks(tenant, today) {
   const books = booksByTenant.get(tenant);
   books.put({
     type: 'business',
-    record: withNextInvoiceNo(books.get('business'), today),
+    record: addNextInvoiceNo(books.get('business'), today),
   });
   return books;
 }

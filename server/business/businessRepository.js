@@ -1,10 +1,10 @@
 import {DomainError} from '@yolkasa/books/errors';
-import {withNextInvoiceNo} from '@yolkasa/books/records/business';
+import {addNextInvoiceNo} from '@yolkasa/books/records/business';
 
 const toRecord = (
   {revision, changedAt, salariesAccruedThrough, ...record},
   today,
-) => withNextInvoiceNo(record, today);
+) => addNextInvoiceNo(record, today);
 
 const toRow = ({nextInvoiceNo, ...row}) => row;
 

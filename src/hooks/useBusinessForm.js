@@ -1,7 +1,7 @@
 // A form for the business's settings. Saving needs a connection; without one the draft stays.
 import {useNavigation} from '@react-navigation/native';
 import {diffFields} from '@yolkasa/books/changes/merge';
-import {business, withNextInvoiceNo} from '@yolkasa/books/records/business';
+import {business, addNextInvoiceNo} from '@yolkasa/books/records/business';
 import {pickEditableFields} from '@yolkasa/books/records/index';
 import {useTranslation} from 'react-i18next';
 import useBooks from './useBooks';
@@ -18,7 +18,7 @@ const useBusinessForm = ({draftKey, confirmSave}) => {
   const {showToast} = useFeedback();
   const {sendOnlineChange} = useReplica();
   // The cached nextInvoiceNo is last year's until the business is next written.
-  const record = withNextInvoiceNo(useBooks().get('business'), useToday());
+  const record = addNextInvoiceNo(useBooks().get('business'), useToday());
   const saveEdit = useSaveEdit('business', record.id, sendOnlineChange);
 
   const form = useForm({

@@ -36,7 +36,7 @@ function createFieldRegistry() {
     },
 
     /** Scrolls to the topmost of the named fields. Returns false when the form shows none of them. */
-    revealFirstField(names) {
+    scrollToFirstField(names) {
       const fields = names.map(name => fieldsByName.get(name)).filter(Boolean);
       sortByPosition(fields).then(([first]) => {
         scrollRef.current?.scrollTo({

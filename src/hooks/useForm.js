@@ -31,8 +31,10 @@ const useForm = ({
   const isSubmittingRef = useRef(false);
 
   function showErrors(fieldErrors, error) {
-    const isBesideField = registry.revealFirstField(Object.keys(fieldErrors));
-    setErrors({fieldErrors, formError: isBesideField ? null : error});
+    const hasVisibleField = registry.scrollToFirstField(
+      Object.keys(fieldErrors),
+    );
+    setErrors({fieldErrors, formError: hasVisibleField ? null : error});
   }
 
   const formik = useFormik({

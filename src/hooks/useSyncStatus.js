@@ -3,8 +3,8 @@ import useReplica, {useReplicaSelector} from './useReplica';
 const countEntries = (state, status) =>
   state.outbox.filter(entry => entry.status === status).length;
 
-function getStatus({hasProblem, isOnline, isBusy}) {
-  if (hasProblem) {
+function getStatus({hasError, isOnline, isBusy}) {
+  if (hasError) {
     return 'needsAttention';
   }
   if (!isOnline) {
@@ -28,7 +28,7 @@ const useSyncStatus = () => {
     ({sync}) => sync.isConnected && sync.isServerReachable,
   );
   const isRecovering = useReplicaSelector(({sync}) => sync.isRecovering);
-  const hasStorageProblem = useReplicaSelector(
+  const hasStorageError = useReplicaSelector(
     ({sync}) => sync.hasSaveFailed || sync.unreadableEntryIds.length > 0,
   );
   const pendingCount = useReplicaSelector(state =>
@@ -39,7 +39,7 @@ const useSyncStatus = () => {
   );
   return {
     status: getStatus({
-      hasProblem: rejectedCount > 0 || hasStorageProblem,
+      hasError: rejectedCount > 0 || hasStorageError,
       isOnline,
       isBusy: pendingCount > 0 || isRecovering,
     }),

@@ -79,7 +79,7 @@ export function createChangePuller({
     }
   }
 
-  const isRecoveredElsewhere = entry =>
+  const isRecoveredByOtherClient = entry =>
     entry.status === 'rejected' &&
     entry.lostVersion &&
     isChangeRecovered(entry, projection.getConfirmedRecord(entry.change));
@@ -87,7 +87,7 @@ export function createChangePuller({
   async function removeConfirmedEntries(sentEntries) {
     const confirmedEntries = new Set([
       ...sentEntries,
-      ...outbox.listEntries().filter(isRecoveredElsewhere),
+      ...outbox.listEntries().filter(isRecoveredByOtherClient),
     ]);
     if (await saveState()) {
       await outbox

@@ -12,11 +12,11 @@ const isRejection = error =>
 
 /** Sends one change, retrying twice after a timeout or a 5xx. The key makes a retry harmless. */
 export async function sendChange({request, clock}, change, key) {
-  const send = () =>
+  const sendRequest = () =>
     request({...toRequest(change), headers: {'Idempotency-Key': key}});
   for (const delayMs of RETRY_DELAYS_MS) {
     try {
-      return await send();
+      return await sendRequest();
     } catch (error) {
       if (!isTransient(error)) {
         throw error;
@@ -24,7 +24,7 @@ export async function sendChange({request, clock}, change, key) {
       await clock.sleep(delayMs);
     }
   }
-  return send();
+  return sendRequest();
 }
 
 /** Returns the fields of the entry that record the server's response. */

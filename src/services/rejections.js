@@ -23,16 +23,17 @@ const isSameRecord = (first, second) => first.change.id === second.change.id;
 /** Returns `entry` with `newRecord` in the place of the record `oldId`. */
 function redirectEntry(entry, oldId, newRecord) {
   const {change, record, referenceNames} = entry;
-  const redirect = values => replaceReferences(values, oldId, newRecord.id);
+  const redirectReferences = values =>
+    replaceReferences(values, oldId, newRecord.id);
   return {
     ...entry,
     change: {
       ...change,
       id: change.id === oldId ? newRecord.id : change.id,
-      fields: redirect(change.fields),
-      base: redirect(change.base),
+      fields: redirectReferences(change.fields),
+      base: redirectReferences(change.base),
     },
-    record: redirect(record),
+    record: redirectReferences(record),
     referenceNames: {
       ...referenceNames,
       [newRecord.id]: getRecordName(newRecord),

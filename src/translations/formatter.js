@@ -14,7 +14,7 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 export function createFormatter({t, language, today}) {
   const formatDay = (day, pattern) =>
     formatDate(parseISO(day), pattern, {locale: DATE_LOCALES[language]});
-  const withYearIfNeeded = (day, pattern) =>
+  const formatDayWithOptionalYear = (day, pattern) =>
     formatDay(
       day,
       day.slice(0, 4) === today.slice(0, 4) ? pattern : `${pattern} yyyy`,
@@ -45,7 +45,7 @@ export function createFormatter({t, language, today}) {
     /** Any date-fns pattern. */
     dayPattern: formatDay,
     /** "21 Jan", with the year when it is not this one. */
-    day: day => withYearIfNeeded(day, 'd MMM'),
+    day: day => formatDayWithOptionalYear(day, 'd MMM'),
     fullDay: day => formatDay(day, 'd MMM yyyy'),
     numericDay: day => formatDay(day, 'dd.MM.yyyy'),
     relativeDay: day => getRelativeDayName(day) ?? format.day(day),
@@ -53,7 +53,7 @@ export function createFormatter({t, language, today}) {
     dayHeading: day =>
       `${getRelativeDayName(day) ?? formatDay(day, 'EEEE')}, ${format.day(day)}`,
     /** Takes a day or a YYYY-MM month. */
-    month: month => withYearIfNeeded(month, 'LLLL'),
+    month: month => formatDayWithOptionalYear(month, 'LLLL'),
 
     dayRange({from, to}) {
       if (from && to) {

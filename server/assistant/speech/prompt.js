@@ -1,4 +1,5 @@
 // The prompt that shows the speech model how the business's names are spelt.
+import {shortenTitle} from '@yolkasa/books/text';
 
 // Whisper keeps 224 tokens of a prompt. Turkish names take about one token for 2.2 UTF-8 bytes.
 const MAX_PROMPT_BYTES = 490;
@@ -19,8 +20,6 @@ function interleaveLists(lists) {
     .flat()
     .filter(Boolean);
 }
-
-const shortenTitle = title => title.split(/\s+/).slice(0, 2).join(' ');
 
 export function buildPrompt(
   {customers, drivers, vehicles, locations},

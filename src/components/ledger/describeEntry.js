@@ -1,5 +1,6 @@
 // Words and an icon for a ledger entry, shared by statements, the cash book and their documents.
 import {getRecordName} from '@yolkasa/books/figures/directory';
+import {isReimbursement} from '@yolkasa/books/figures/settlement';
 import {getParty} from '@yolkasa/books/figures/statement';
 import {joinDetails} from '~translations/formatter';
 import {CATEGORY_ICONS, METHOD_ICONS, RECORD_ICONS} from '../recordIcons';
@@ -54,8 +55,6 @@ function getEntryIcon({recordType, category, method, partyType}) {
 /** Returns {icon, label, partyName, plate, note}: `label` says what happened. */
 export function describeEntry(entry, {books, t, format, omitsMethod}) {
   const record = books.get(entry.recordType, entry.sourceId);
-  const isReimbursement =
-    entry.kind === 'earning' && entry.category !== 'driverPay';
   return {
     icon: getEntryIcon(entry),
     // A list may render a row once more after its record is deleted.
@@ -73,7 +72,7 @@ export function describeEntry(entry, {books, t, format, omitsMethod}) {
       : undefined,
     plate: books.get('vehicles', entry.vehicleId)?.plate,
     note: joinDetails(
-      isReimbursement && t('entries.reimbursement'),
+      isReimbursement(entry) && t('entries.reimbursement'),
       entry.note,
     ),
   };

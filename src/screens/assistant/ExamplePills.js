@@ -1,4 +1,5 @@
 import {listActiveRecords} from '@yolkasa/books/figures/directory';
+import {shortenTitle} from '@yolkasa/books/text';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -14,9 +15,6 @@ const EXAMPLES = [
   {key: 'cash', icon: DESTINATION_ICONS.Cash},
   {key: 'fuel', icon: RECORD_ICONS.fuel},
 ];
-
-// People say "Akın Lojistik", not "Akın Lojistik Ltd. Şti.".
-const toSpokenName = title => title.split(/\s+/).slice(0, 2).join(' ');
 
 const ExamplePills = ({onSelect}) => {
   const {t} = useTranslation();
@@ -34,7 +32,7 @@ const ExamplePills = ({onSelect}) => {
     <Column align="center" gap="sm">
       {examples.map(({key, icon}) => {
         const text = t(`assistant.examples.${key}`, {
-          customer: customer && toSpokenName(customer.title),
+          customer: customer && shortenTitle(customer.title),
         });
         return (
           <Touchable
