@@ -13,6 +13,7 @@ const UNCOMPILED_PACKAGES = [
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'unit',

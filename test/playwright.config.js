@@ -13,13 +13,15 @@ const ALL_VARIANTS = ['en', 'tr'].flatMap(language =>
   ),
 );
 
-// `npm test` audits two opposite variants. `npm run screenshots` captures all eight.
+// `npm test` audits two opposite variants, and extreme values only in the narrow one.
+// `npm run screenshots` captures all eight.
 const TESTED_VARIANTS = [
-  {language: 'en', colorScheme: 'light', width: 390},
+  {language: 'en', colorScheme: 'light', width: 390, grepInvert: /extreme/},
   {language: 'tr', colorScheme: 'dark', width: 320},
 ];
 
-const createScreensProject = ({language, colorScheme, width}) => ({
+const createScreensProject = ({language, colorScheme, width, grepInvert}) => ({
+  grepInvert,
   name: `screens-${language}-${colorScheme}-${width}`,
   testDir: 'e2e/screens',
   use: {locale: LOCALES[language], colorScheme, viewport: VIEWPORTS[width]},

@@ -1,4 +1,5 @@
 // The phone's Metro configuration, with the renderer mapped to react-native-web and nothing else replaced.
+import {availableParallelism} from 'node:os';
 import {fileURLToPath} from 'node:url';
 import {getDefaultConfig, mergeConfig} from '@react-native/metro-config';
 
@@ -25,6 +26,7 @@ const resolveForBrowser = (context, moduleName, platform) =>
   );
 
 export const metroConfig = mergeConfig(getDefaultConfig(PROJECT_ROOT), {
+  maxWorkers: availableParallelism(),
   watchFolders: [PROJECT_ROOT],
   reporter: {update() {}},
   resolver: {
