@@ -13,10 +13,15 @@ const ALL_VARIANTS = ['en', 'tr'].flatMap(language =>
   ),
 );
 
-// `npm test` audits two opposite variants, and extreme values only in the narrow one.
+// `npm test` audits two opposite variants, and empty and extreme books only in the narrow one.
 // `npm run screenshots` captures all eight.
 const TESTED_VARIANTS = [
-  {language: 'en', colorScheme: 'light', width: 390, grepInvert: /extreme/},
+  {
+    language: 'en',
+    colorScheme: 'light',
+    width: 390,
+    grepInvert: /extreme|new business/,
+  },
   {language: 'tr', colorScheme: 'dark', width: 320},
 ];
 
